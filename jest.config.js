@@ -1,0 +1,39 @@
+process.env.TZ = 'Europe/Berlin';
+
+const ESM_PACKAGES = 'kysely|d3-.*|internmap|lucide-react-native';
+
+/** Screen and adapter tests, run with one platform's module resolution and native mocks. */
+function createPlatformProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
+  const [packagePattern, ...otherPatterns] = require(
+    `${preset}/jest-preset`,
+  ).transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
+    setupFiles: ['<rootDir>/test/setup-native.js'],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  // With a cold cache, the routes are transformed inside the first screen test.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: '<rootDir>/test/node-environment.js',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/', '<rootDir>/e2e/'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
