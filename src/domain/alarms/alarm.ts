@@ -11,7 +11,7 @@ export const MAX_ALARM_LABEL_LENGTH = 40;
 export interface AlarmRule extends TimeOfDay {
   date: LocalDate | null;
   /** 0 is Sunday. */
-  repeatDays: readonly number[];
+  repeatDays: number[];
 }
 
 /** The fields that the user edits. */
