@@ -1,3 +1,4 @@
+import type { Tag } from '../domain/tags/tag';
 import type { Database } from './schema';
 
 /** Makes `tagIds` the session's tags. Ignores the id of a tag that has been deleted. */
@@ -15,6 +16,36 @@ export async function replaceSessionTags(
         .selectFrom('tag')
         .select((builder) => [builder.val(sessionId).as('sessionId'), 'id'])
         .where('id', 'in', tagIds),
+    )
+    .execute();
+}
+
+/** Ordered by name. */
+export function listSessionTags(database: Database, sessionId: string): Promise<Tag[]> {
+  return database
+    .selectFrom('sessionTag')
+    .innerJoin('tag', 'tag.id', 'sessionTag.tagId')
+    .select(['tag.id', 'tag.name', 'tag.createdAt'])
+    .where('sessionTag.sessionId', '=', sessionId)
+    .orderBy('tag.nameKey')
+    .execute();
+}
+
+/** Gives `targetTagId` to every session that has `sourceTagId`. */
+export async function copyTagLinks(
+  database: Database,
+  sourceTagId: string,
+  targetTagId: string,
+): Promise<void> {
+  await database
+    .insertInto('sessionTag')
+    .orIgnore()
+    .columns(['sessionId', 'tagId'])
+    .expression(
+      database
+        .selectFrom('sessionTag')
+        .select((builder) => ['sessionId', builder.val(targetTagId).as('tagId')])
+        .where('tagId', '=', sourceTagId),
     )
     .execute();
 }

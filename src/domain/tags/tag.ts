@@ -27,3 +27,33 @@ export const tagNameSchema = string()
     `Use ${MAX_TAG_NAME_LENGTH} characters or fewer.`,
     (name) => [...name].length <= MAX_TAG_NAME_LENGTH,
   );
+
+export interface TagWithUsage extends Tag {
+  /** The number of completed sessions that carry the tag. */
+  sessionCount: number;
+}
+
+export function findTagByName<T extends Tag>(tags: readonly T[], name: string): T | undefined {
+  const key = getTagKey(name);
+  return tags.find((tag) => getTagKey(tag.name) === key);
+}
+
+export function searchTags<T extends Tag>(tags: readonly T[], query: string): T[] {
+  const key = getTagKey(query);
+  return tags.filter((tag) => getTagKey(tag.name).includes(key));
+}
+
+/**
+ * Every selected tag, plus the first unselected ones up to `maxCount` in all. The order of `tags`
+ * is kept, so that selecting a visible tag moves none.
+ */
+export function selectVisibleTags<T extends Tag>(
+  tags: readonly T[],
+  selectedTagIds: readonly string[],
+  maxCount: number,
+): T[] {
+  const unselectedTags = tags.filter((tag) => !selectedTagIds.includes(tag.id));
+  const selectedCount = tags.length - unselectedTags.length;
+  const hiddenTags = unselectedTags.slice(Math.max(0, maxCount - selectedCount));
+  return tags.filter((tag) => !hiddenTags.includes(tag));
+}
