@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, type ListRowProps } from './list-row';
+import { Switch, type SwitchProps } from './switch';
+
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> &
+  Omit<SwitchProps, 'label'>;
+
+export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      iconColor={switchProps.accent}
+      trailing={<Switch label={title} {...switchProps} />}
+    />
+  );
+}
