@@ -21,6 +21,16 @@ export async function saveAlarm(database: Database, alarm: Alarm): Promise<void>
     .execute();
 }
 
+/** Stores the fields that change as time passes. Does nothing if the alarm has been deleted. */
+export async function updateAlarmSchedule(database: Database, alarm: Alarm): Promise<void> {
+  const { id, isEnabled, nextOccurrenceAt, skippedDate } = alarm;
+  await database
+    .updateTable('alarm')
+    .set({ isEnabled: Number(isEnabled), nextOccurrenceAt, skippedDate })
+    .where('id', '=', id)
+    .execute();
+}
+
 export async function deleteAlarm(database: Database, id: string): Promise<void> {
   await database.deleteFrom('alarm').where('id', '=', id).execute();
 }

@@ -37,6 +37,8 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       note text
     )`,
     `create index sessionByEnd on session (state, endedAt, id)`,
+    `create index sessionByTypeAndEnd on session (type, state, endedAt, id)`,
+    `create index sessionByTypeAndMood on session (type, state, mood)`,
     `create unique index singleRunningSession on session ((endedAt is null)) where endedAt is null`,
     `create table epoch (
       sessionId text not null references session (id) on delete cascade,

@@ -1,0 +1,62 @@
+import type { AlarmPlatform } from '../domain/alarms/alarm-notification';
+import type { Adapters } from '../ports/adapters';
+import { type AlarmService, createAlarmService } from './alarm-service';
+import { type BulkWriteService, createBulkWriteService } from './bulk-write-service';
+import { createLaunchService, type LaunchService } from './launch-service';
+import { createReadinessService, type ReadinessService } from './readiness-service';
+import { createRingingService, type RingingService } from './ringing-service';
+import { createRuntime, type Runtime } from './runtime/runtime';
+import { createSessionService, type SessionService } from './session-service';
+import { createSettingsService, type SettingsService } from './settings-service';
+import { createSoundService, type SoundService } from './sound-service';
+import { createStorage, type Storage } from './storage';
+import { syncDevice } from './sync-device';
+
+export interface Services
+  extends
+    LaunchService,
+    Pick<Adapters, 'clock' | 'dateTimePicker' | 'haptics' | 'lifecycle' | 'locale'> {
+  platform: AlarmPlatform;
+  runtime: Pick<Runtime, 'getState' | 'subscribe' | 'subscribeToSaveFailures'>;
+  storage: Storage;
+
+  alarms: AlarmService;
+  bulkWrites: BulkWriteService;
+  readiness: ReadinessService;
+  ringing: RingingService;
+  session: SessionService;
+  settings: SettingsService;
+  sound: SoundService;
+}
+
+/** Wires the services together. It performs no I/O: `open` and the other launch methods do. */
+export function createServices(adapters: Adapters): Services {
+  const { clock, dateTimePicker, haptics, lifecycle, locale } = adapters;
+  const storage = createStorage(adapters);
+  const runtime = createRuntime(adapters, storage);
+  const readiness = createReadinessService(adapters);
+  const dependencies = { ...adapters, readiness, runtime, storage };
+  const ringing = createRingingService(dependencies);
+  const bulkWrites = createBulkWriteService(dependencies);
+  syncDevice(adapters, runtime);
+
+  return {
+    ...createLaunchService({ ...dependencies, ringing }),
+    clock,
+    dateTimePicker,
+    haptics,
+    lifecycle,
+    locale,
+    platform: adapters.scheduler.platform,
+    runtime,
+    storage,
+
+    alarms: createAlarmService(dependencies),
+    bulkWrites,
+    readiness,
+    ringing,
+    session: createSessionService(dependencies),
+    settings: createSettingsService(dependencies),
+    sound: createSoundService(dependencies),
+  };
+}

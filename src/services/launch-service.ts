@@ -1,0 +1,51 @@
+import type { Adapters } from '../ports/adapters';
+import type { NotificationEvent } from '../ports/alarm-scheduler';
+import type { RingingService } from './ringing-service';
+import type { Runtime } from './runtime/runtime';
+
+/** The three ways in which the OS runs the app's code. */
+export interface LaunchService {
+  /**
+   * The UI's launch: recovers the stored state and reconciles alarms. Rejects, with no effect on
+   * data or alarms, when the database cannot be opened; calling it again retries.
+   */
+  open(): Promise<{ isSessionResumed: boolean }>;
+  handleNotificationEvent(event: NotificationEvent): Promise<void>;
+  runBackgroundTask(): Promise<void>;
+}
+
+interface Dependencies extends Pick<Adapters, 'lifecycle'> {
+  ringing: RingingService;
+  runtime: Runtime;
+}
+
+export function createLaunchService({ lifecycle, ringing, runtime }: Dependencies): LaunchService {
+  let hasOpened = false;
+
+  lifecycle.subscribe((isInForeground) => {
+    if (hasOpened) void (isInForeground ? runtime.refresh() : runtime.update());
+  });
+
+  async function refresh(): Promise<void> {
+    await runtime.load();
+    await runtime.refresh();
+  }
+
+  return {
+    async open() {
+      await runtime.load();
+      // The state is current as soon as this returns; the first screen does not wait for the OS.
+      void runtime.refresh();
+      const isSessionResumed =
+        !hasOpened && runtime.isSessionRecovered() && !runtime.getState().ring;
+      hasOpened = true;
+      return { isSessionResumed };
+    },
+    handleNotificationEvent(event) {
+      if (event === 'stopPressed') return ringing.stop();
+      if (event === 'snoozePressed') return ringing.snooze();
+      return refresh();
+    },
+    runBackgroundTask: refresh,
+  };
+}
