@@ -1,0 +1,40 @@
+import notifee, { EventType } from 'react-native-notify-kit';
+
+import { registerAndroidNotificationHandler } from './notification-events.android';
+
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+
+describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', (methodName) => {
+  function emitEvent(handleEvent, type, actionId) {
+    registerAndroidNotificationHandler(handleEvent);
+    const [observer] = notifee[methodName].mock.lastCall;
+    return observer({ type, detail: { pressAction: actionId && { id: actionId } } });
+  }
+
+  test.each([
+    ['delivered', EventType.DELIVERED, undefined],
+    ['opened', EventType.PRESS, 'default'],
+    ['stopPressed', EventType.ACTION_PRESS, 'stopPressed'],
+    ['snoozePressed', EventType.ACTION_PRESS, 'snoozePressed'],
+  ])('reports %s', async (expectedEvent, type, actionId) => {
+    const handleEvent = jest.fn();
+
+    await emitEvent(handleEvent, type, actionId);
+
+    expect(handleEvent.mock.calls).toEqual([[expectedEvent]]);
+  });
+
+  test.each(['DISMISSED', 'TRIGGER_NOTIFICATION_CREATED'])('ignores %s', async (typeName) => {
+    const handleEvent = jest.fn();
+
+    await emitEvent(handleEvent, EventType[typeName]);
+
+    expect(handleEvent).not.toHaveBeenCalled();
+  });
+
+  test('settles with the promise of the handler', async () => {
+    const handleEvent = jest.fn().mockRejectedValue(new Error('Handler failed'));
+
+    await expect(emitEvent(handleEvent, EventType.DELIVERED)).rejects.toThrow('Handler failed');
+  });
+});
