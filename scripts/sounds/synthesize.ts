@@ -13,8 +13,9 @@ const NOTE_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 
 const PEAK_AMPLITUDE = 0.94;
 /** The gain into the limiter, which raises the average level at the same peak. */
 const LIMITER_GAIN = 2;
-const LIMITER_ATTACK_SEC = 0.003;
-const LIMITER_RELEASE_SEC = 0.12;
+const LIMITER_ATTACK_SEC = 0.04;
+const LIMITER_RELEASE_SEC = 0.15;
+const LIMITER_SMOOTHING_SEC = 0.003;
 
 const END_FADE_SEC = 0.25;
 const FADE_IN_RANGE_DB = 30;
@@ -69,13 +70,16 @@ function addNote(samples: Float64Array, instrument: Instrument, frequencyHz: num
 
 /** A look-ahead limiter: the gain falls before each peak and recovers after it, never clipping. */
 function limitPeaks(samples: Float64Array): Float64Array {
-  const levels = samples.map(Math.abs);
+  const threshold = getPeak(samples) / LIMITER_GAIN;
+  const levels = samples.map((sample) => Math.max(Math.abs(sample), threshold));
   holdPeaks(levels, LIMITER_RELEASE_SEC);
   holdPeaks(levels.reverse(), LIMITER_ATTACK_SEC);
-  const threshold = levels.reduce((left, right) => Math.max(left, right)) / LIMITER_GAIN;
-  return levels
-    .reverse()
-    .map((level, index) => (PEAK_AMPLITUDE * (samples[index] ?? 0)) / Math.max(level, threshold));
+  // A corner in the gain curve would be heard as crackle. Two passes cancel the filter's delay.
+  smoothLevels(levels);
+  smoothLevels(levels.reverse());
+  const limitedSamples = levels.map((level, index) => (samples[index] ?? 0) / level);
+  const outputGain = PEAK_AMPLITUDE / getPeak(limitedSamples);
+  return limitedSamples.map((sample) => sample * outputGain);
 }
 
 /** Extends each peak of `levels` forward, in place, with an exponential decay. */
@@ -86,6 +90,19 @@ function holdPeaks(levels: Float64Array, decaySec: number): void {
     heldLevel = Math.max(level, heldLevel * decayPerSample);
     levels[index] = heldLevel;
   });
+}
+
+/** Applies a one-pole low-pass filter in place. */
+function smoothLevels(levels: Float64Array): void {
+  let smoothedLevel = levels[0] ?? 0;
+  levels.forEach((level, index) => {
+    smoothedLevel += (level - smoothedLevel) / (LIMITER_SMOOTHING_SEC * SAMPLE_RATE_HZ);
+    levels[index] = smoothedLevel;
+  });
+}
+
+function getPeak(samples: Float64Array): number {
+  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 }
 
 /** A half cosine from 0 at `progress` 0 to 1 at `progress` 1 and beyond. */
