@@ -1,6 +1,11 @@
 import { completeSession } from '../sessions/complete-session';
 import type { Epoch } from '../detection/epoch';
-import { type CompletedSession, createSession, type SessionType } from '../sessions/session';
+import {
+  type CompletedSession,
+  createSession,
+  type Session,
+  type SessionType,
+} from '../sessions/session';
 import { getUtcOffsetMin } from '../time/local-time';
 import { getSessionZone, getZoneOffsetMin } from '../time/session-zone';
 import { DAY_MS, type Instant } from '../time/units';
@@ -16,6 +21,11 @@ export interface SessionTimes {
 
 export type SessionTimesError =
   'endNotAfterStart' | 'tooLong' | 'endInFuture' | 'onsetBeforeStart' | 'onsetNotBeforeEnd';
+
+export type SaveTimesResult =
+  | { status: 'saved'; sessionId: string }
+  | { status: 'invalid'; error: SessionTimesError }
+  | { status: 'overlapping'; otherSession: Session };
 
 export function getSessionTimesError(
   { startedAt, onsetAt, endedAt }: SessionTimes,

@@ -1,11 +1,11 @@
 import { getUtcOffsetMin } from './local-time';
 import { DAY_MS, type Instant, MINUTE_MS } from './units';
 
-/** The device's zone with its daylight saving rules, or a fixed UTC offset in minutes. */
-export type SessionZone = 'device' | number;
+/** The device's zone, a fixed UTC offset in minutes, or a function that returns the offset. */
+export type SessionZone = 'device' | number | ((instant: Instant) => number);
 
 /** A clock reading, in milliseconds since that clock showed 1970-01-01 00:00. */
-export type WallClockMs = number;
+type WallClockMs = number;
 
 /**
  * The zone in which a session's times are shown and edited. A session stores only the offset at
@@ -18,6 +18,7 @@ export function getSessionZone(session: { endedAt: Instant; utcOffsetMin: number
 }
 
 export function getZoneOffsetMin(instant: Instant, zone: SessionZone): number {
+  if (typeof zone === 'function') return zone(instant);
   return zone === 'device' ? getUtcOffsetMin(instant) : zone;
 }
 
@@ -37,4 +38,9 @@ export function convertToInstant(
     .filter((instant) => convertToWallClock(instant, zone) === wallClockMs)
     .sort((first, second) => Math.abs(first - referenceAt) - Math.abs(second - referenceAt));
   return nearestAt ?? withEarlierOffset;
+}
+
+/** The instant at which the device's clock reads what `zone`'s clock reads at `instant`. */
+export function shiftToDeviceZone(instant: Instant, zone: SessionZone): Instant {
+  return convertToInstant(convertToWallClock(instant, zone), 'device', instant);
 }

@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import { Chip, ChipGroup } from '../../components/chip';
+import { searchTags, selectVisibleTags, type Tag } from '../../domain/tags/tag';
+import { formatCount } from '../../domain/time/format-duration';
+import { useSave } from '../../hooks/use-save';
+import { useServices } from '../../hooks/use-services';
+import { useTags } from '../../hooks/use-tags';
+import type { Accent } from '../../theme';
+import { TagNameSheet } from './tag-name-sheet';
+
+interface TagPickerProps {
+  selectedTagIds: readonly string[];
+  onChange: (tagIds: string[]) => void;
+  accent?: Accent;
+  /** The number of tags shown without opening the sheet, unless more are selected. */
+  visibleTagCount?: number;
+}
+
+/** The selected and the most used tags as chips. A sheet finds any other tag or creates one. */
+export function TagPicker({
+  selectedTagIds,
+  onChange,
+  accent = 'nap',
+  visibleTagCount = 3,
+}: TagPickerProps): ReactElement {
+  const services = useServices();
+  const { data: tags = [] } = useTags();
+  const [sheetMode, setSheetMode] = useState<'browse' | 'create' | null>(null);
+  const closeSheet = (): void => setSheetMode(null);
+  const { save: addTag } = useSave(services.tags.createTag, {
+    onSuccess({ id }) {
+      if (!selectedTagIds.includes(id)) onChange([...selectedTagIds, id]);
+      closeSheet();
+    },
+  });
+  const visibleTags = selectVisibleTags(tags, selectedTagIds, visibleTagCount);
+  const hiddenTagCount = tags.length - visibleTags.length;
+
+  function renderChip({ id, name }: Tag): ReactElement {
+    const isSelected = selectedTagIds.includes(id);
+    const otherTagIds = selectedTagIds.filter((selectedId) => selectedId !== id);
+    return (
+      <Chip
+        key={id}
+        label={name}
+        accent={accent}
+        isSelected={isSelected}
+        onPress={() => onChange(isSelected ? otherTagIds : [...otherTagIds, id])}
+      />
+    );
+  }
+
+  return (
+    <ChipGroup>
+      {visibleTags.map(renderChip)}
+      {hiddenTagCount > 0 && (
+        <Chip
+          label={`${hiddenTagCount} more`}
+          accessibilityLabel={formatCount(hiddenTagCount, 'more tag')}
+          onPress={() => setSheetMode('browse')}
+        />
+      )}
+      <Chip label="+ Tag" accessibilityLabel="New tag" onPress={() => setSheetMode('create')} />
+      {sheetMode && (
+        <TagNameSheet
+          title={sheetMode === 'create' ? 'New tag' : 'Tags'}
+          placeholder={tags.length > 0 ? 'Find a tag or type a new one' : undefined}
+          shouldFocus={sheetMode === 'create'}
+          accent={accent}
+          submitLabel="Add tag"
+          onSubmit={addTag}
+          onDone={closeSheet}
+          onClose={closeSheet}
+          renderContent={(text) => <ChipGroup>{searchTags(tags, text).map(renderChip)}</ChipGroup>}
+        />
+      )}
+    </ChipGroup>
+  );
+}
