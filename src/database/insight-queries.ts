@@ -1,0 +1,79 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import type { NightWakeTime } from '../domain/insights/circadian-hint';
+import type { InsightSession } from '../domain/insights/insight-session';
+import type { DurationNap } from '../domain/insights/nap-durations';
+import { MOODS } from '../domain/sessions/session';
+import type { Instant } from '../domain/time/units';
+import type { Database, Schema } from './schema';
+
+type SessionQuery = SelectQueryBuilder<Schema, 'session', object>;
+
+const DURATION_COLUMNS = [
+  'source',
+  'startedAt',
+  'onsetAt',
+  'wokeAt',
+  'plannedSleepMin',
+  'mood',
+] as const;
+
+/** Every session that counts toward insights, oldest first. */
+export async function listInsightSessions(database: Database): Promise<InsightSession[]> {
+  const rows = await selectCountedSessions(database)
+    .select(DURATION_COLUMNS)
+    .select(['type', 'utcOffsetMin', 'endedAt', 'latencyMin', 'asleepMin', 'efficiency'])
+    .select(
+      sql<string>`(select json_group_array(tagId) from sessionTag where sessionId = session.id)`.as(
+        'tagIds',
+      ),
+    )
+    .orderBy('endedAt')
+    .$narrowType<{ wokeAt: Instant; endedAt: Instant }>()
+    .execute();
+  return rows.map((row) => ({ ...row, tagIds: JSON.parse(row.tagIds) as string[] }));
+}
+
+export async function getTagNamesById(database: Database): Promise<Record<string, string>> {
+  const tags = await database.selectFrom('tag').select(['id', 'name']).execute();
+  return Object.fromEntries(tags.map(({ id, name }) => [id, name]));
+}
+
+export function listRatedNaps(database: Database): Promise<DurationNap[]> {
+  return selectRatedNaps(database)
+    .select(DURATION_COLUMNS)
+    .$narrowType<{ wokeAt: Instant }>()
+    .execute();
+}
+
+/** Stops counting at `maxCount`, so that the cost does not grow with the history. */
+export async function countRatedNaps(database: Database, maxCount: number): Promise<number> {
+  const rows = await selectRatedNaps(database).select('id').limit(maxCount).execute();
+  return rows.length;
+}
+
+/** Newest first. */
+export function listRecentWakeTimes(
+  database: Database,
+  nightCount: number,
+): Promise<NightWakeTime[]> {
+  return selectCountedSessions(database)
+    .select(['wokeAt', 'utcOffsetMin'])
+    .where('type', '=', 'night')
+    .orderBy('endedAt', 'desc')
+    .limit(nightCount)
+    .$narrowType<{ wokeAt: Instant }>()
+    .execute();
+}
+
+function selectCountedSessions(database: Database): SessionQuery {
+  return database
+    .selectFrom('session')
+    .where('state', '=', 'completed')
+    .where('isEndUnconfirmed', '=', 0);
+}
+
+function selectRatedNaps(database: Database): SessionQuery {
+  // Unlike `is not null`, a range lets the index skip the unrated naps.
+  return selectCountedSessions(database).where('type', '=', 'nap').where('mood', '>=', MOODS[0]);
+}

@@ -1,0 +1,27 @@
+import type { CompletedSession } from '../sessions/session';
+import { MINUTE_MS } from '../time/units';
+
+/** The fields of a completed session that the statistics read. */
+export interface InsightSession extends Pick<
+  CompletedSession,
+  | 'type'
+  | 'source'
+  | 'utcOffsetMin'
+  | 'startedAt'
+  | 'onsetAt'
+  | 'wokeAt'
+  | 'endedAt'
+  | 'plannedSleepMin'
+  | 'latencyMin'
+  | 'asleepMin'
+  | 'efficiency'
+  | 'mood'
+> {
+  tagIds: string[];
+}
+
+export type Metric = 'latencyMin' | 'asleepMin' | 'efficiency' | 'mood';
+
+export function getInBedMin({ startedAt, wokeAt }: InsightSession): number {
+  return (wokeAt - startedAt) / MINUTE_MS;
+}

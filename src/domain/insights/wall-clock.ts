@@ -1,0 +1,36 @@
+import { convertToWallClock, type SessionZone } from '../time/session-zone';
+import { DAY_MS, type Instant, MINUTE_MS } from '../time/units';
+import { computeMean } from './statistics';
+
+const DAY_MIN = DAY_MS / MINUTE_MS;
+const RADIANS_PER_MINUTE = (2 * Math.PI) / DAY_MIN;
+
+/** The mean resultant length at a circular standard deviation of about 2.2 h. */
+const MIN_CONCENTRATION = 0.85;
+
+/** Calendar days from 1970-01-01 to `instant` in `zone`. */
+export function getDayNumber(instant: Instant, zone: SessionZone): number {
+  return Math.floor(convertToWallClock(instant, zone) / DAY_MS);
+}
+
+/** Whole minutes from midnight to `instant` in `zone`. */
+export function getMinuteOfDay(instant: Instant, zone: SessionZone): number {
+  return wrapMinuteOfDay(Math.floor(convertToWallClock(instant, zone) / MINUTE_MS));
+}
+
+/** Maps any number of minutes to the range from 0 up to 1440. */
+export function wrapMinuteOfDay(minutes: number): number {
+  return ((minutes % DAY_MIN) + DAY_MIN) % DAY_MIN;
+}
+
+/**
+ * The circular mean of `minutesOfDay`, which must not be empty, or null if the times are too
+ * scattered for one time to represent them.
+ */
+export function findTypicalMinuteOfDay(minutesOfDay: readonly number[]): number | null {
+  const angles = minutesOfDay.map((minuteOfDay) => minuteOfDay * RADIANS_PER_MINUTE);
+  const meanSine = computeMean(angles.map(Math.sin));
+  const meanCosine = computeMean(angles.map(Math.cos));
+  if (Math.hypot(meanSine, meanCosine) < MIN_CONCENTRATION) return null;
+  return wrapMinuteOfDay(Math.round(Math.atan2(meanSine, meanCosine) / RADIANS_PER_MINUTE));
+}
