@@ -43,12 +43,22 @@ test('playSound passes the silent switch and interrupts other audio', async () =
   });
 });
 
-test('a repeated call sets the volume of the same player and resumes it', async () => {
+test('a repeated call only sets the volume of a player that is playing', async () => {
   await player.playSound('chimes', 0.25);
+  listAudioPlayers()[0].playing = true;
 
   await player.playSound('chimes', 1);
 
   expect(listAudioPlayers()).toMatchObject([{ volume: 1 }]);
+  expect(listAudioPlayers()[0].play).toHaveBeenCalledTimes(1);
+});
+
+test('a repeated call resumes an interrupted player', async () => {
+  await player.playSound('chimes', 1);
+  listAudioPlayers()[0].playing = false;
+
+  await player.playSound('chimes', 1);
+
   expect(listAudioPlayers()[0].play).toHaveBeenCalledTimes(2);
 });
 

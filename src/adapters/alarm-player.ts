@@ -32,6 +32,7 @@ export function createAlarmPlayer(): AlarmPlayer {
       }
       const { audioPlayer } = playback;
       audioPlayer.volume = volume;
+      if (audioPlayer.playing) return;
       // On iOS `playsInSilentMode` defaults to false, although the type's comment says true.
       await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       // `stopSound` may have released the player during the await.
