@@ -2,6 +2,9 @@ import type { AlarmPlatform } from '../domain/alarms/alarm-notification';
 import type { Adapters } from '../ports/adapters';
 import { type AlarmService, createAlarmService } from './alarm-service';
 import { type BulkWriteService, createBulkWriteService } from './bulk-write-service';
+import { createHistoryService, type HistoryService } from './history-service';
+import { createExportService, type ExportService } from './export-service';
+import { createImportService, type ImportService } from './import-service';
 import { createLaunchService, type LaunchService } from './launch-service';
 import { createReadinessService, type ReadinessService } from './readiness-service';
 import { createRingingService, type RingingService } from './ringing-service';
@@ -11,6 +14,7 @@ import { createSettingsService, type SettingsService } from './settings-service'
 import { createSoundService, type SoundService } from './sound-service';
 import { createStorage, type Storage } from './storage';
 import { syncDevice } from './sync-device';
+import { createTagService, type TagService } from './tag-service';
 
 export interface Services
   extends
@@ -22,11 +26,15 @@ export interface Services
 
   alarms: AlarmService;
   bulkWrites: BulkWriteService;
+  exports: ExportService;
+  imports: ImportService;
+  history: HistoryService;
   readiness: ReadinessService;
   ringing: RingingService;
   session: SessionService;
   settings: SettingsService;
   sound: SoundService;
+  tags: TagService;
 }
 
 /** Wires the services together. It performs no I/O: `open` and the other launch methods do. */
@@ -53,10 +61,14 @@ export function createServices(adapters: Adapters): Services {
 
     alarms: createAlarmService(dependencies),
     bulkWrites,
+    exports: createExportService(dependencies),
+    imports: createImportService({ ...dependencies, bulkWrites }),
+    history: createHistoryService(dependencies),
     readiness,
     ringing,
     session: createSessionService(dependencies),
     settings: createSettingsService(dependencies),
     sound: createSoundService(dependencies),
+    tags: createTagService(dependencies),
   };
 }
