@@ -5,6 +5,7 @@ import { type BulkWriteService, createBulkWriteService } from './bulk-write-serv
 import { createHistoryService, type HistoryService } from './history-service';
 import { createExportService, type ExportService } from './export-service';
 import { createImportService, type ImportService } from './import-service';
+import { createInsightService, type InsightService } from './insight-service';
 import { createLaunchService, type LaunchService } from './launch-service';
 import { createReadinessService, type ReadinessService } from './readiness-service';
 import { createRingingService, type RingingService } from './ringing-service';
@@ -29,6 +30,7 @@ export interface Services
   exports: ExportService;
   imports: ImportService;
   history: HistoryService;
+  insights: InsightService;
   readiness: ReadinessService;
   ringing: RingingService;
   session: SessionService;
@@ -64,6 +66,7 @@ export function createServices(adapters: Adapters): Services {
     exports: createExportService(dependencies),
     imports: createImportService({ ...dependencies, bulkWrites }),
     history: createHistoryService(dependencies),
+    insights: createInsightService(dependencies),
     readiness,
     ringing,
     session: createSessionService(dependencies),

@@ -1,3 +1,4 @@
+import type { TimeOfDay } from '../time/local-time';
 import { convertToWallClock, type SessionZone } from '../time/session-zone';
 import { DAY_MS, type Instant, MINUTE_MS } from '../time/units';
 import { computeMean } from './statistics';
@@ -21,6 +22,11 @@ export function getMinuteOfDay(instant: Instant, zone: SessionZone): number {
 /** Maps any number of minutes to the range from 0 up to 1440. */
 export function wrapMinuteOfDay(minutes: number): number {
   return ((minutes % DAY_MIN) + DAY_MIN) % DAY_MIN;
+}
+
+export function convertToTimeOfDay(minutes: number): TimeOfDay {
+  const minuteOfDay = wrapMinuteOfDay(Math.floor(minutes));
+  return { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
 }
 
 /**
