@@ -22,8 +22,13 @@ interface Dependencies extends Pick<Adapters, 'lifecycle'> {
 export function createLaunchService({ lifecycle, ringing, runtime }: Dependencies): LaunchService {
   let hasOpened = false;
 
+  function recreateTriggers(): Promise<void> {
+    runtime.invalidateTriggers();
+    return runtime.refresh();
+  }
+
   lifecycle.subscribe((isInForeground) => {
-    if (hasOpened) void (isInForeground ? runtime.refresh() : runtime.update());
+    if (hasOpened) void (isInForeground ? recreateTriggers() : runtime.update());
   });
 
   async function refresh(): Promise<void> {
@@ -35,7 +40,7 @@ export function createLaunchService({ lifecycle, ringing, runtime }: Dependencie
     async open() {
       await runtime.load();
       // The state is current as soon as this returns; the first screen does not wait for the OS.
-      void runtime.refresh();
+      void recreateTriggers();
       const isSessionResumed =
         !hasOpened && runtime.isSessionRecovered() && !runtime.getState().ring;
       hasOpened = true;

@@ -10,6 +10,11 @@ import { mergeChanges, saveChanges, type UnsavedChanges } from './unsaved-change
 
 type Query<Result> = (database: Database) => Promise<Result>;
 
+export interface RecordOptions {
+  /** Makes the changes durable before `record` returns, at the cost of a synchronous write. */
+  shouldJournalFirst: boolean;
+}
+
 export interface Storage {
   read<Result>(query: Query<Result>): Promise<Result>;
   /**
@@ -21,7 +26,7 @@ export interface Storage {
    * Saves changes that have already taken effect, and resolves to whether that succeeded. After a
    * failure they stay in the journal, and the next write of either kind saves them first.
    */
-  record(changes: UnsavedChanges): Promise<boolean>;
+  record(changes: UnsavedChanges, options?: RecordOptions): Promise<boolean>;
   getUnsavedChanges(): UnsavedChanges | null;
   /** The session with `id`, if its latest version is not in the database yet. */
   getUnsavedSession(id: string): Session | null;
@@ -79,10 +84,10 @@ export function createStorage(adapters: Pick<Adapters, 'sqlite' | 'journal'>): S
         writes.emit();
         return result;
       }),
-    record(changes) {
+    record(changes, options) {
       unsavedChanges = mergeChanges(unsavedChanges, changes);
       // The journal must never be older than the database, or a launch would replay stale changes.
-      if (journal.isInUse()) journal.write(unsavedChanges);
+      if (options?.shouldJournalFirst || journal.isInUse()) journal.write(unsavedChanges);
       return enqueue(saveUnsavedChanges).then(
         () => true,
         () => false,

@@ -4,11 +4,11 @@ import type { Session } from '../../domain/sessions/session';
 import { type Instant, MINUTE_MS } from '../../domain/time/units';
 import type { Adapters } from '../../ports/adapters';
 import { createEmitter } from '../emitter';
-import type { Storage } from '../storage';
+import type { RecordOptions, Storage } from '../storage';
 import { cacheSuccess, createTaskQueue, type Enqueue } from '../task-queue';
 import type { UnsavedChanges } from '../unsaved-changes';
 import { advanceState, getNextTransitionAt } from './advance-state';
-import { createAlarmReconciler } from './alarm-reconciler';
+import { type AlarmReconciler, createAlarmReconciler } from './alarm-reconciler';
 import {
   collectChanges,
   getDeviceState,
@@ -37,7 +37,7 @@ export interface Proposal {
 }
 
 /** Holds the state in memory, and carries each change to the database and to the OS. */
-export interface Runtime {
+export interface Runtime extends Omit<AlarmReconciler, 'reconcileAlarms'> {
   getState(): RuntimeState;
   subscribe(listener: () => void): () => void;
   /** Calls `listener` at the first of consecutive failures to store a change. */
@@ -54,14 +54,13 @@ export interface Runtime {
    * database and the OS have answered; a failure of either never undoes the change.
    */
   update(getChange?: (state: RuntimeState, now: Instant) => Change): Promise<void>;
-  /** Like `update`, and also stores the heartbeat, retries failed writes and re-creates every trigger. */
+  /** Like `update`, and also stores the heartbeat, retries failed writes and reconciles. */
   refresh(): Promise<void>;
   /**
    * Schedules `proposal` beside the current alarms, or withdraws it when null. Doing so before the
    * write means that a stored alarm is scheduled wherever the process is killed.
    */
   propose(proposal: Proposal | null): Promise<boolean>;
-  silenceAlarms(): Promise<void>;
 }
 
 export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
@@ -134,15 +133,15 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
     const changes = collectChanges(previous, getSnapshot(), now);
     if (!state.session) runner = null;
 
+    const isCommand = getChange !== undefined;
     const isReconcileDue =
-      state.hasSchedulingFailed || haveAlarmSourcesChanged(previous.state, state);
-    const effects = Promise.all([
-      changes && recordChanges(changes),
-      isReconcileDue && reconcileAlarms(),
-    ]);
+      isCommand || state.hasSchedulingFailed || haveAlarmSourcesChanged(previous.state, state);
+    // A command such as Stop must survive a kill, even behind a long transaction.
+    const recorded = changes && recordChanges(changes, { shouldJournalFirst: isCommand });
+    const reconciled = isReconcileDue && reconcileAlarms();
     restartTimer(now);
     stateChanges.emit();
-    await effects;
+    await Promise.all([recorded, reconciled]);
   }
 
   function restartTimer(now: Instant): void {
@@ -154,8 +153,8 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
         : clock.setTimer(() => void update(), Math.min(transitionAt - now, MAX_TIMER_DELAY_MS));
   }
 
-  async function recordChanges(changes: UnsavedChanges): Promise<void> {
-    const isSaved = await storage.record(changes);
+  async function recordChanges(changes: UnsavedChanges, options?: RecordOptions): Promise<void> {
+    const isSaved = await storage.record(changes, options);
     if (!isSaved && !hasSaveFailed) saveFailures.emit();
     hasSaveFailed = !isSaved;
   }
@@ -170,7 +169,6 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
   }
 
   async function refresh(): Promise<void> {
-    reconciler.invalidateTriggers();
     const updated = update();
     const hasChangesToStore = state.session !== null || storage.getUnsavedChanges() !== null;
     const stored =
@@ -192,6 +190,7 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
       proposal = nextProposal;
       return reconcileAlarms();
     },
+    invalidateTriggers: reconciler.invalidateTriggers,
     silenceAlarms: reconciler.silenceAlarms,
   };
 }
