@@ -1,0 +1,102 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Divider } from '../../components/card';
+import { IconButton } from '../../components/icon-button';
+import { ListRow } from '../../components/list-row';
+import { TextField } from '../../components/text-field';
+import { type AlarmDraft, MAX_ALARM_LABEL_LENGTH } from '../../domain/alarms/alarm';
+import { getLabelError, setDraftDate, toggleRepeatDay } from '../../domain/alarms/alarm-draft';
+import { formatLocalDate } from '../../domain/alarms/format-alarm';
+import { getNextOccurrence } from '../../domain/alarms/next-occurrence';
+import { SOUND_NAMES } from '../../domain/alarms/sounds';
+import { getLocalDate } from '../../domain/time/local-time';
+import { useNow } from '../../hooks/use-now';
+import { useSettings } from '../../hooks/use-settings';
+import { SoundSheet } from '../shared/sound-sheet';
+import { useDateTimePicker } from '../shared/use-date-time-picker';
+import { WeekdayPicker } from './weekday-picker';
+
+interface AlarmOptionsProps {
+  draft: AlarmDraft;
+  onChange: (draft: AlarmDraft) => void;
+}
+
+/** The fields behind "More": label, repeat days, date and sound. */
+export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactElement {
+  const now = useNow();
+  const { soundId: defaultSoundId } = useSettings();
+  const { openPicker, pickerSheet } = useDateTimePicker();
+  const [isSoundSheetVisible, setIsSoundSheetVisible] = useState(false);
+  const label = draft.label ?? '';
+  const soundId = draft.soundId ?? defaultSoundId;
+
+  function pickDate(): void {
+    openPicker({
+      title: 'Alarm date',
+      mode: 'date',
+      initialAt: getNextOccurrence(draft, now) ?? now,
+      minimumAt: startOfDay(now).getTime(),
+      onPick: (pickedAt) => onChange(setDraftDate(draft, getLocalDate(pickedAt))),
+    });
+  }
+
+  return (
+    <>
+      <TextField
+        label="Label"
+        placeholder="Gym, lecture, early shift"
+        returnKeyType="done"
+        value={label}
+        onChangeText={(text) => onChange({ ...draft, label: text || null })}
+        suffix={`${label.length} / ${MAX_ALARM_LABEL_LENGTH}`}
+        error={getLabelError(draft)}
+      />
+      <WeekdayPicker
+        selectedWeekdays={draft.repeatDays}
+        onToggle={(weekday) => onChange(toggleRepeatDay(draft, weekday))}
+      />
+      <Card isList>
+        <View style={styles.dateRow}>
+          <View style={styles.dateButton}>
+            <ListRow
+              icon="calendar"
+              title="Date"
+              value={draft.date === null ? 'None' : formatLocalDate(draft.date, now)}
+              trailing={draft.date === null ? undefined : null}
+              onPress={pickDate}
+            />
+          </View>
+          {draft.date !== null && (
+            <IconButton
+              icon="x"
+              label="Clear date"
+              onPress={() => onChange({ ...draft, date: null })}
+            />
+          )}
+        </View>
+        <Divider />
+        <ListRow
+          icon="music"
+          title="Sound"
+          value={SOUND_NAMES[soundId]}
+          onPress={() => setIsSoundSheetVisible(true)}
+        />
+      </Card>
+      {pickerSheet}
+      {isSoundSheetVisible && (
+        <SoundSheet
+          selectedSoundId={soundId}
+          onSelect={(selectedSoundId) => onChange({ ...draft, soundId: selectedSoundId })}
+          onClose={() => setIsSoundSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dateRow: { flexDirection: 'row', alignItems: 'center' },
+  dateButton: { flex: 1 },
+});

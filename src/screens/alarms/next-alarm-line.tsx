@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '../../components/text';
+import { formatTimeUntil } from '../../domain/time/format-duration';
+import type { Instant } from '../../domain/time/units';
+
+interface NextAlarmLineProps {
+  nextAlarmAt: Instant | null;
+  now: Instant;
+}
+
+export function NextAlarmLine({ nextAlarmAt, now }: NextAlarmLineProps): ReactElement {
+  if (nextAlarmAt === null) return <Text color="secondary">All alarms are off</Text>;
+  return (
+    <Text color="secondary">
+      Next alarm in <Text color="nap">{formatTimeUntil(nextAlarmAt, now)}</Text>
+    </Text>
+  );
+}

@@ -1,0 +1,21 @@
+import { getTimeOfDay, type TimeOfDay } from '../../domain/time/local-time';
+import type { useDateTimePicker } from '../shared/use-date-time-picker';
+
+type PickerRequest = Parameters<ReturnType<typeof useDateTimePicker>['openPicker']>[0];
+
+/** `time` on a day with no daylight saving change, on which a picker can show every time. */
+export function toPickerDate({ hour, minute }: TimeOfDay): Date {
+  return new Date(2025, 0, 15, hour, minute);
+}
+
+export function createTimeRequest(
+  initialTime: TimeOfDay,
+  onPick: (time: TimeOfDay) => void,
+): PickerRequest {
+  return {
+    title: 'Alarm time',
+    mode: 'time',
+    initialAt: toPickerDate(initialTime).getTime(),
+    onPick: (pickedAt) => onPick(getTimeOfDay(pickedAt)),
+  };
+}

@@ -1,0 +1,76 @@
+import type { Alarm, AlarmDraft } from '../../domain/alarms/alarm';
+import { formatTimeUntil } from '../../domain/time/format-duration';
+import { showErrorToast, showToast } from '../../hooks/show-toast';
+import { useServices } from '../../hooks/use-services';
+import { ALARM_LIMIT_MESSAGE, PAST_DATE_MESSAGE } from './alarm-messages';
+
+const REFUSAL_MESSAGES = { pastDate: PAST_DATE_MESSAGE, limitReached: ALARM_LIMIT_MESSAGE };
+
+/** Each command reports its outcome in a toast, and resolves to whether the change was saved. */
+export interface AlarmCommands {
+  saveAlarm(draft: AlarmDraft, id?: string): Promise<boolean>;
+  setEnabled(alarm: Alarm, isEnabled: boolean): Promise<boolean>;
+  setSkipped(alarm: Alarm, isSkipped: boolean): Promise<boolean>;
+  deleteAlarm(alarm: Alarm): Promise<boolean>;
+}
+
+/** `onBlocked` is called when an alarm was switched on but cannot ring while the app is closed. */
+export function useAlarmCommands(onBlocked: () => void): AlarmCommands {
+  const { alarms, clock, readiness, runtime } = useServices();
+  type SaveResult = Awaited<ReturnType<typeof alarms.save>>;
+
+  function showNextOccurrence({ nextOccurrenceAt }: Alarm): void {
+    if (nextOccurrenceAt === null) return;
+    showToast(`Rings in ${formatTimeUntil(nextOccurrenceAt, clock.getNow())}`);
+  }
+
+  function reportResult(result: SaveResult): boolean {
+    if (result.status === 'saved') showNextOccurrence(result.alarm);
+    else showErrorToast(REFUSAL_MESSAGES[result.status]);
+    return result.status === 'saved';
+  }
+
+  /** Asks for the permission first, because iOS refuses to schedule without it. */
+  async function writeWithPermission(write: () => Promise<SaveResult>): Promise<boolean> {
+    const isPermissionGranted = await readiness.requestPermission();
+    const isSaved = reportResult(await write());
+    if (isSaved && (!isPermissionGranted || runtime.getState().hasSchedulingFailed)) onBlocked();
+    return isSaved;
+  }
+
+  return {
+    saveAlarm: (draft, id) => runCommand(() => writeWithPermission(() => alarms.save(draft, id))),
+    setEnabled: ({ id }, isEnabled) =>
+      runCommand(async () => {
+        if (isEnabled) {
+          return writeWithPermission(async () => ({
+            status: 'saved',
+            alarm: await alarms.setEnabled(id, true),
+          }));
+        }
+        await alarms.setEnabled(id, false);
+        return true;
+      }),
+    setSkipped: ({ id }, isSkipped) =>
+      runCommand(async () => {
+        showNextOccurrence(await alarms.setSkipped(id, isSkipped));
+        return true;
+      }),
+    deleteAlarm: (alarm) =>
+      runCommand(async () => {
+        await alarms.delete(alarm.id);
+        showToast('Alarm deleted', {
+          onUndo: () => void runCommand(async () => reportResult(await alarms.restore(alarm))),
+        });
+        return true;
+      }),
+  };
+}
+
+/** Unlike `useSave`, it accepts a call while another is pending: the service queues them. */
+function runCommand(command: () => Promise<boolean>): Promise<boolean> {
+  return command().catch(() => {
+    showErrorToast();
+    return false;
+  });
+}
