@@ -44,7 +44,7 @@ export function createServices(adapters: Adapters): Services {
   const { clock, dateTimePicker, haptics, lifecycle, locale } = adapters;
   const storage = createStorage(adapters);
   const runtime = createRuntime(adapters, storage);
-  const readiness = createReadinessService(adapters);
+  const readiness = createReadinessService({ ...adapters, runtime });
   const dependencies = { ...adapters, readiness, runtime, storage };
   const ringing = createRingingService(dependencies);
   const bulkWrites = createBulkWriteService(dependencies);

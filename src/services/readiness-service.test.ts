@@ -1,3 +1,4 @@
+import { createAlarmDraft } from '../../test/fixtures';
 import { launchApp } from '../../test/launch-app';
 
 test.each([
@@ -29,4 +30,13 @@ test('the system’s prompt decides an undetermined permission', async () => {
   const { phone, services } = await launchApp();
   Object.assign(phone.scheduler, { permission: 'undetermined', promptAnswer: 'granted' });
   expect(await services.readiness.requestPermission()).toBe(true);
+});
+
+test('granting the permission schedules the alarms that the OS refused before', async () => {
+  const { phone, services } = await launchApp();
+  Object.assign(phone.scheduler, { permission: 'undetermined', isFailing: true });
+  await services.alarms.save(createAlarmDraft());
+  phone.scheduler.isFailing = false;
+  await services.readiness.requestPermission();
+  expect(phone.scheduler.listPending()).not.toEqual([]);
 });

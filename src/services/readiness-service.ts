@@ -1,7 +1,8 @@
+import type { SessionType } from '../domain/sessions/session';
 import type { Adapters } from '../ports/adapters';
 import type { SchedulerRestriction } from '../ports/alarm-scheduler';
 import type { BatteryStatus } from '../ports/battery';
-import type { SessionType } from '../domain/sessions/session';
+import type { Runtime } from './runtime/runtime';
 
 /** A night keeps the screen and the sensor on for many more hours than a nap. */
 const LOW_BATTERY_LEVELS: Record<SessionType, number> = { nap: 0.2, night: 0.5 };
@@ -25,11 +26,16 @@ export interface ReadinessService {
   openSettings(restriction?: SchedulerRestriction): Promise<void>;
 }
 
+interface Dependencies extends Pick<Adapters, 'battery' | 'motionSensor' | 'scheduler'> {
+  runtime: Runtime;
+}
+
 export function createReadinessService({
   battery,
   motionSensor,
+  runtime,
   scheduler,
-}: Pick<Adapters, 'battery' | 'motionSensor' | 'scheduler'>): ReadinessService {
+}: Dependencies): ReadinessService {
   return {
     async getReadiness(sessionType) {
       const [permission, isSensorAvailable, restrictions, batteryStatus] = await Promise.all([
@@ -50,10 +56,13 @@ export function createReadinessService({
     },
     async requestPermission() {
       const permission = await scheduler.getPermission();
-      return (
-        (permission === 'undetermined' ? await scheduler.requestPermission() : permission) ===
-        'granted'
-      );
+      if (permission !== 'undetermined') return permission === 'granted';
+      if ((await scheduler.requestPermission()) !== 'granted') return false;
+      // iOS drops the requests that were made before the permission was granted.
+      await runtime.load();
+      runtime.invalidateTriggers();
+      await runtime.refresh();
+      return true;
     },
     openSettings: (restriction) => scheduler.openSettings(restriction),
   };
