@@ -12,7 +12,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import Download from 'lucide-react-native/icons/download';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import Moon from 'lucide-react-native/icons/moon';
@@ -33,7 +33,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Upload from 'lucide-react-native/icons/upload';
+import Share from 'lucide-react-native/icons/share';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
@@ -56,7 +56,7 @@ const ICONS = {
   'chevron-right': ChevronRight,
   'circle-alert': CircleAlert,
   clock: Clock,
-  download: Download,
+  'file-down': FileDown,
   'file-spreadsheet': FileSpreadsheet,
   info: Info,
   moon: Moon,
@@ -77,7 +77,7 @@ const ICONS = {
   timer: Timer,
   'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
-  upload: Upload,
+  share: Share,
   vibrate: Vibrate,
   'volume-2': Volume2,
   x: X,

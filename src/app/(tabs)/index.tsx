@@ -1,0 +1,1 @@
+export { NapScreen as default } from '../../screens/nap/nap-screen';

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/banner';
+import { Card, Divider } from '../../components/card';
+import { Numeral } from '../../components/numeral';
+import { Screen } from '../../components/screen';
+import { SwitchRow } from '../../components/switch-row';
+import { TabHeader } from '../../components/tab-header';
+import { getShortenedSleepMin } from '../../domain/sessions/nap-deadline';
+import { getLatestAlarmAt } from '../../domain/sessions/session-alarm';
+import { getDeadlineError } from '../../domain/sessions/session-setup';
+import { useReadiness } from '../../hooks/use-readiness';
+import { useTimeFormat } from '../../hooks/use-time-format';
+import { spacing } from '../../theme';
+import { CircadianHintCard } from '../shared/circadian-hint-card';
+import { DEADLINE_ERROR_MESSAGES } from '../shared/deadline-error-messages';
+import { describeLatestAlarm } from '../shared/describe-latest-alarm';
+import { SilentSwitchReminder } from '../shared/iphone-reminders';
+import { NO_SENSOR_MESSAGES } from '../shared/no-sensor-messages';
+import { StartFooter } from '../shared/start-footer';
+import { TagPicker } from '../shared/tag-picker';
+import { DeadlineRow } from './deadline-row';
+import { DurationPicker } from './duration-picker';
+import { NapTimeline } from './nap-timeline';
+import { useNapSetup } from './use-nap-setup';
+
+export function NapScreen(): ReactElement {
+  const { now, setup, createSetup, change, toggleDeadline, pickDeadline } = useNapSetup();
+  const { formatTime } = useTimeFormat();
+  const isSensorMissing = useReadiness('nap')?.isSensorAvailable === false;
+  const { plannedSleepMin, deadlineAt } = setup;
+  const isPlainTimer = setup.isPlainTimer || isSensorMissing;
+  const deadlineError = getDeadlineError(setup, now);
+
+  function describeAlarm(): string {
+    if (deadlineError) return 'Change the "Wake me by" time to start';
+    const source = isPlainTimer ? 'timer' : 'sensor';
+    const plan = { ...setup, source, startedAt: now, wakeTargetAt: null } as const;
+    const latestAlarm = describeLatestAlarm(getLatestAlarmAt(plan), formatTime);
+    const sleepMin = getShortenedSleepMin(plannedSleepMin, deadlineAt, now);
+    return sleepMin === null ? latestAlarm : `At most ${sleepMin} min of sleep\n${latestAlarm}`;
+  }
+
+  return (
+    <Screen
+      hasTabBar
+      header={<TabHeader title="Nap" />}
+      footer={
+        <StartFooter
+          sessionType="nap"
+          summary={describeAlarm()}
+          isValid={!deadlineError}
+          createSetup={createSetup}
+        />
+      }
+    >
+      {isSensorMissing && <Banner tone="warning" message={NO_SENSOR_MESSAGES.nap} />}
+      <View style={styles.hero}>
+        <Numeral
+          text={`${plannedSleepMin} min ${isPlainTimer ? 'timer' : 'of sleep'}`}
+          size={84}
+          unitSize={22}
+          style={styles.duration}
+        />
+        <NapTimeline
+          isPlainTimer={isPlainTimer}
+          deadline={deadlineAt === null ? null : formatTime(deadlineAt)}
+        />
+      </View>
+      <DurationPicker
+        durationMin={plannedSleepMin}
+        onChange={(durationMin) => change({ plannedSleepMin: durationMin })}
+      />
+      <Card isList>
+        <DeadlineRow
+          deadlineAt={deadlineAt}
+          now={now}
+          error={deadlineError && DEADLINE_ERROR_MESSAGES[deadlineError]}
+          onToggle={toggleDeadline}
+          onPick={pickDeadline}
+        />
+        <Divider />
+        <SwitchRow
+          icon="timer"
+          title="Plain timer"
+          subtitle="For a chair or a plane"
+          isOn={isPlainTimer}
+          isDisabled={isSensorMissing}
+          onChange={(isOn) => change({ isPlainTimer: isOn })}
+        />
+      </Card>
+      <TagPicker selectedTagIds={setup.tagIds} onChange={(tagIds) => change({ tagIds })} />
+      <CircadianHintCard />
+      <SilentSwitchReminder />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  duration: { textAlign: 'center', marginBottom: -spacing.sm },
+});

@@ -1,0 +1,72 @@
+import type { Session } from '../../domain/sessions/session';
+import { getLatestAlarmAt, SNOOZE_MS } from '../../domain/sessions/session-alarm';
+import {
+  getCountdownEndAt,
+  getSessionPhase,
+  type SessionPhase,
+} from '../../domain/sessions/session-phase';
+import {
+  formatDuration,
+  formatStopwatch,
+  formatTimeUntil,
+} from '../../domain/time/format-duration';
+import { type Instant, MINUTE_MS } from '../../domain/time/units';
+
+type FormatTime = (instant: Instant) => string;
+
+export const PHASE_LABELS: Record<SessionPhase, string> = {
+  settling: 'Settling',
+  asleep: 'Asleep',
+  snoozed: 'Snoozed',
+  timer: 'Plain timer',
+  untracked: 'Good night',
+};
+
+/** The line under the phase's label. */
+export function describePhase(session: Session, now: Instant, formatTime: FormatTime): string {
+  const { startedAt, onsetAt, plannedSleepMin } = session;
+  const phase = getSessionPhase(session);
+  const timeInBed = `${formatElapsedTime(startedAt, now)} in bed`;
+  if (phase === 'snoozed') return 'A few more minutes';
+  if (phase === 'settling' && plannedSleepMin !== null) {
+    return `Your ${plannedSleepMin} minutes start when you fall asleep`;
+  }
+  if (phase === 'settling') return `Waiting for sleep · ${timeInBed}`;
+  return `Since ${formatTime(onsetAt ?? startedAt)} · ${timeInBed}`;
+}
+
+/** The dominant value, and its caption. */
+export function describeReadout(
+  session: Session,
+  now: Instant,
+  formatTime: FormatTime,
+): { value: string; caption: string } {
+  const { startedAt, wakeTargetAt } = session;
+  const countdownEndAt = getCountdownEndAt(session);
+  if (countdownEndAt !== null) {
+    const caption = `left · alarm at ${formatTime(countdownEndAt)}`;
+    return { value: formatStopwatch(countdownEndAt - now), caption };
+  }
+  if (wakeTargetAt !== null) {
+    const caption = `wake time · in ${formatTimeUntil(wakeTargetAt, now)}`;
+    return { value: formatTime(wakeTargetAt), caption };
+  }
+  return { value: formatStopwatch(now - startedAt), caption: 'since you lay down' };
+}
+
+/** The fraction of the countdown, or of the night, that remains. It is 1 without an alarm. */
+export function getRemainingFraction(session: Session, now: Instant): number {
+  const { state, startedAt, onsetAt, alarmAt } = session;
+  if (alarmAt === null) return 1;
+  const totalMs = state === 'snoozed' ? SNOOZE_MS : alarmAt - (onsetAt ?? startedAt);
+  return Math.min(1, Math.max(0, (alarmAt - now) / totalMs));
+}
+
+/** The latest time at which the alarm can still ring. */
+export function getSessionLatestAlarmAt(session: Session): Instant | null {
+  return session.state === 'snoozed' ? session.alarmAt : getLatestAlarmAt(session);
+}
+
+export function formatElapsedTime(fromAt: Instant, now: Instant): string {
+  return formatDuration(Math.max(0, Math.floor((now - fromAt) / MINUTE_MS)));
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { Text } from '../../components/text';
+import type { SessionType } from '../../domain/sessions/session';
+import type { SessionSetup } from '../../domain/sessions/session-setup';
+import { useSave } from '../../hooks/use-save';
+import { useServices } from '../../hooks/use-services';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { AlarmRiskLine } from './alarm-risk-line';
+import { VolumeReminder } from './iphone-reminders';
+import { PermissionNotice } from './permission-notice';
+
+const BUTTONS = {
+  nap: { label: 'Start', variant: 'primary' },
+  night: { label: 'Start night', variant: 'night' },
+} as const;
+
+interface StartFooterProps {
+  sessionType: SessionType;
+  /** When the alarm rings at the latest, or why Start is disabled. */
+  summary: string;
+  isValid: boolean;
+  /** Builds the setup for a start at this moment. */
+  createSetup: () => SessionSetup;
+}
+
+/** The Start button of both setup screens, with the notices that can precede a session. */
+export function StartFooter({
+  sessionType,
+  summary,
+  isValid,
+  createSetup,
+}: StartFooterProps): ReactElement {
+  const { session } = useServices();
+  const [openSheet, setOpenSheet] = useState<'guide' | 'permission' | null>(null);
+  const { save: start } = useSave(
+    (options: { shouldIgnoreBlock?: boolean }) => session.start(createSetup(), options),
+    { onSuccess: (result) => setOpenSheet(result === 'blocked' ? 'permission' : null) },
+  );
+
+  return (
+    <>
+      <View style={styles.notes}>
+        <AlarmRiskLine sessionType={sessionType} />
+        <Text
+          variant="secondary"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {summary}
+        </Text>
+        <VolumeReminder />
+      </View>
+      <Button
+        {...BUTTONS[sessionType]}
+        haptic="impact"
+        isDisabled={!isValid}
+        onPress={() => start({})}
+      />
+      <PermissionNotice
+        isVisible={openSheet === 'permission'}
+        onContinue={() => start({ shouldIgnoreBlock: true })}
+        onGranted={() => start({})}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs / 2 },
+});
