@@ -2,7 +2,7 @@ import notifee, { EventType } from 'react-native-notify-kit';
 
 import { registerAndroidNotificationHandler } from './notification-events.android';
 
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-notify-kit', () => jest.requireActual('react-native-notify-kit/jest-mock'));
 
 describe.each(['onForegroundEvent', 'onBackgroundEvent'])('%s', (methodName) => {
   function emitEvent(handleEvent, type, actionId) {

@@ -25,7 +25,7 @@ export function createIosScheduler(clock: Clock): AlarmScheduler {
     const { fireAt, trigger, isSnoozeOffered } = notification;
     const categoryId = await createCategory(isSnoozeOffered);
 
-    if (trigger === 'localTime' && fireAt > clock.getNow() && !isRepeatedLocalTime(fireAt)) {
+    if (trigger === 'localTime' && fireAt > clock.getNow()) {
       await addRequest(notification, categoryId, buildCalendarTrigger(fireAt));
       // A calendar trigger whose date passed during the call never fires, so it is replaced.
       if (fireAt > clock.getNow()) return;
@@ -108,10 +108,4 @@ function buildCalendarTrigger(fireAt: Instant): CalendarTriggerInput {
     minute: date.getMinutes(),
     second: date.getSeconds(),
   };
-}
-
-/** True in the second pass of the hour that repeats when daylight saving ends. */
-function isRepeatedLocalTime(instant: Instant): boolean {
-  const date = new Date(instant);
-  return date.setHours(date.getHours()) !== instant;
 }
