@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -23,6 +24,7 @@ export function useHistory(filter: HistoryFilter): UseInfiniteQueryResult<Histor
     initialPageParam: null as HistoryCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    placeholderData: keepPreviousData,
     // A cached list would reload every page that was ever scrolled to.
     gcTime: 0,
   });

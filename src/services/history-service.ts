@@ -28,6 +28,7 @@ import {
 import type { CompletedSession, SessionType } from '../domain/sessions/session';
 import type { Clock } from '../ports/clock';
 import type { Storage } from './storage';
+import { mergeByKey } from './unsaved-changes';
 
 const PAGE_SIZE = 30;
 
@@ -49,7 +50,9 @@ interface Dependencies {
 
 export function createHistoryService({ storage, clock }: Dependencies): HistoryService {
   async function readDetail(database: Database, id: string): Promise<SessionDetail | null> {
-    const session = storage.getUnsavedSession(id) ?? (await findSession(database, id));
+    const unsavedSession = storage.getUnsavedSession(id);
+    const unsavedEpochs = unsavedSession ? storage.getUnsavedChanges()?.epochs : [];
+    const session = unsavedSession ?? (await findSession(database, id));
     if (!isCompleted(session)) return null;
     const latenciesMin = await listPrecedingLatenciesMin(
       database,
@@ -59,7 +62,7 @@ export function createHistoryService({ storage, clock }: Dependencies): HistoryS
     return {
       session,
       tags: await listSessionTags(database, id),
-      epochs: await listEpochs(database, id),
+      epochs: mergeByKey(await listEpochs(database, id), unsavedEpochs, (epoch) => epoch.startedAt),
       usualLatencyMin: getUsualLatencyMin(latenciesMin),
     };
   }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getTimeOfDay } from '../time/local-time';
 import { DAY_MS, MINUTE_MS } from '../time/units';

@@ -6,6 +6,7 @@ import type { SessionTimes } from './session-times';
 
 const SUGGESTED_NAP_MS = 30 * MINUTE_MS;
 const SUGGESTED_NIGHT_MS = 8 * HOUR_MS;
+const SUGGESTED_LATENCY_MS = 10 * MINUTE_MS;
 const SUGGESTED_WAKE_TIME_MS = 7 * HOUR_MS;
 
 /** The initial times of a session added by hand: a nap just ended, or the night to the last 07:00. */
@@ -17,6 +18,11 @@ export function suggestSessionTimes(type: SessionType, now: Instant): SessionTim
   const midnightMs = floorTo(convertToWallClock(now, 'device') - SUGGESTED_WAKE_TIME_MS, DAY_MS);
   const endedAt = convertToInstant(midnightMs + SUGGESTED_WAKE_TIME_MS, 'device', now);
   return { startedAt: endedAt - SUGGESTED_NIGHT_MS, onsetAt: null, endedAt };
+}
+
+export function suggestOnset({ startedAt, endedAt }: SessionTimes): Instant {
+  const onsetAt = startedAt + SUGGESTED_LATENCY_MS;
+  return onsetAt < endedAt ? onsetAt : startedAt;
 }
 
 /** Sets `field` to the occurrence of the time of day that is nearest the session's midpoint. */

@@ -57,3 +57,8 @@ export function selectVisibleTags<T extends Tag>(
   const hiddenTags = unselectedTags.slice(Math.max(0, maxCount - selectedCount));
   return tags.filter((tag) => !hiddenTags.includes(tag));
 }
+
+export function sortTagsByName<T extends Tag>(tags: readonly T[]): T[] {
+  const collator = new Intl.Collator();
+  return [...tags].sort((first, second) => collator.compare(first.name, second.name));
+}

@@ -5,7 +5,7 @@ import { DAY_MS, type Instant, MINUTE_MS } from './units';
 export type SessionZone = 'device' | number | ((instant: Instant) => number);
 
 /** A clock reading, in milliseconds since that clock showed 1970-01-01 00:00. */
-type WallClockMs = number;
+export type WallClockMs = number;
 
 /**
  * The zone in which a session's times are shown and edited. A session stores only the offset at

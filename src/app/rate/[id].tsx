@@ -1,0 +1,1 @@
+export { RateSessionScreen as default } from '../../screens/rate-session/rate-session-screen';

@@ -1,0 +1,1 @@
+export { CorrectTimesScreen as default } from '../../../screens/session-times/correct-times-screen';

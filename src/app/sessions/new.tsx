@@ -1,0 +1,1 @@
+export { AddSessionScreen as default } from '../../screens/session-times/add-session-screen';

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../components/card';
+import { Numeral } from '../../components/numeral';
+import { Text } from '../../components/text';
+import { compareLatency } from '../../domain/history/describe-session';
+import { getInBedMin } from '../../domain/history/history';
+import { type Interval, sumDurationMin } from '../../domain/history/movement';
+import type { CompletedSession } from '../../domain/sessions/session';
+import { formatDuration } from '../../domain/time/format-duration';
+import { type ColorName, spacing } from '../../theme';
+
+const MIN_CARD_WIDTH = 130;
+const NO_VALUE = '–';
+
+interface Metric {
+  title: string;
+  value: string;
+  caption: string;
+  captionColor?: ColorName;
+}
+
+interface MetricCardsProps {
+  session: CompletedSession;
+  usualLatencyMin: number | null;
+  /** Null where they are not counted: in a nap, and without measured sleep. */
+  awakenings: Interval[] | null;
+}
+
+export function MetricCards({
+  session,
+  usualLatencyMin,
+  awakenings,
+}: MetricCardsProps): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
+  if (session.latencyMin === null && session.efficiency === null) return null;
+  const metrics = [
+    getLatencyMetric(session, usualLatencyMin),
+    getEfficiencyMetric(session),
+    ...(awakenings ? [getAwakeningMetric(awakenings), getInBedMetric(session)] : []),
+  ];
+  return (
+    <View style={styles.grid}>
+      {metrics.map(({ title, value, caption, captionColor = 'tertiary' }) => (
+        <Card
+          key={title}
+          accessible
+          aria-label={[title, value, caption].filter((text) => text !== NO_VALUE).join(', ')}
+          style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
+        >
+          <Text variant="secondary" color="secondary">
+            {title}
+          </Text>
+          <Numeral text={value} size={34} />
+          <Text variant="caption" color={captionColor}>
+            {caption}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+function getLatencyMetric(
+  { latencyMin, onsetAt, source }: CompletedSession,
+  usualLatencyMin: number | null,
+): Metric {
+  const title = 'Time to fall asleep';
+  if (latencyMin === null) {
+    const isUndetected = source === 'sensor' && onsetAt === null;
+    return { title, value: NO_VALUE, caption: isUndetected ? 'Not detected' : 'Not known' };
+  }
+  const value = formatDuration(latencyMin);
+  if (usualLatencyMin === null) return { title, value, caption: 'after you lay down' };
+  const { text, isFaster } = compareLatency(latencyMin, usualLatencyMin);
+  return { title, value, caption: text, captionColor: isFaster ? 'positive' : 'tertiary' };
+}
+
+function getEfficiencyMetric({ efficiency }: CompletedSession): Metric {
+  const title = 'Efficiency';
+  if (efficiency === null) return { title, value: NO_VALUE, caption: 'Not known' };
+  return { title, value: `${Math.round(efficiency * 100)}%`, caption: 'of your time in bed' };
+}
+
+function getAwakeningMetric(awakenings: Interval[]): Metric {
+  const caption =
+    awakenings.length === 0
+      ? 'of 3 min or more'
+      : `${formatDuration(sumDurationMin(awakenings))} in all`;
+  return { title: 'Awakenings', value: String(awakenings.length), caption };
+}
+
+function getInBedMetric(session: CompletedSession): Metric {
+  return {
+    title: 'In bed',
+    value: formatDuration(getInBedMin(session)),
+    caption: 'until you woke',
+  };
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  card: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

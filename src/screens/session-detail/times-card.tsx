@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../components/card';
+import { Text } from '../../components/text';
+import { explainAlarm, explainZone } from '../../domain/history/describe-session';
+import type { CompletedSession } from '../../domain/sessions/session';
+import { getSessionZone } from '../../domain/time/session-zone';
+import { useSessionClock } from '../../hooks/use-session-clock';
+import { useTimeFormat } from '../../hooks/use-time-format';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { CardHeader } from './card-header';
+
+const NARROW_WINDOW_WIDTH = 375;
+
+interface TimesCardProps {
+  session: CompletedSession;
+  onCorrect: () => void;
+}
+
+export function TimesCard({ session, onCorrect }: TimesCardProps): ReactElement {
+  const { formatTime } = useSessionClock(getSessionZone(session));
+  const { uses24HourClock } = useTimeFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns =
+    fontScale > COMPACT_FONT_SCALE || (!uses24HourClock && width < NARROW_WINDOW_WIDTH);
+  const times = [
+    { label: 'Started', instant: session.startedAt },
+    { label: 'Asleep', instant: session.onsetAt },
+    { label: 'Woke', instant: session.wokeAt },
+    { label: 'Ended', instant: session.endedAt },
+  ];
+  const footnote = [explainAlarm(session), explainZone(session)].filter(Boolean).join(' ');
+
+  return (
+    <Card>
+      <CardHeader
+        title="Times"
+        accent={session.type}
+        action={{ label: 'Correct', accessibilityLabel: 'Correct times', onPress: onCorrect }}
+      />
+      <View style={styles.row}>
+        {times.map(({ label, instant }) => (
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}, ${instant === null ? 'not known' : formatTime(instant)}`}
+            style={hasTwoColumns && styles.halfWidth}
+          >
+            <Text variant="caption" color="tertiary">
+              {label}
+            </Text>
+            <Text variant="label" isTabular maxFontSizeMultiplier={1.6}>
+              {instant === null ? '–' : formatTime(instant)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {footnote !== '' && (
+        <Text variant="secondary" color="secondary">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
+  halfWidth: { width: '50%' },
+});

@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+
+import { navigateBack } from '../../components/back-header';
+import { explainZone } from '../../domain/history/describe-session';
+import { correctSession, type SessionTimes } from '../../domain/history/session-times';
+import type { CompletedSession } from '../../domain/sessions/session';
+import { getSessionZone } from '../../domain/time/session-zone';
+import { useServices } from '../../hooks/use-services';
+import { useSessionClock } from '../../hooks/use-session-clock';
+import { SessionLoader } from '../shared/session-loader';
+import { TimesForm } from './times-form';
+
+export function CorrectTimesScreen(): ReactElement {
+  return <SessionLoader renderSession={({ session }) => <CorrectionForm session={session} />} />;
+}
+
+function CorrectionForm({ session }: { session: CompletedSession }): ReactElement {
+  const { history } = useServices();
+  const zone = getSessionZone(session);
+  const { formatTime } = useSessionClock(zone);
+  const { startedAt, onsetAt, endedAt } = session;
+  const [times, setTimes] = useState<SessionTimes>({ startedAt, onsetAt, endedAt });
+  const { wokeAt } = correctSession(session, times, []);
+  const footnote = [
+    wokeAt < times.endedAt &&
+      `Time after the alarm at ${formatTime(wokeAt)} doesn't count as time in bed.`,
+    explainZone(session),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return (
+    <TimesForm
+      title="Correct times"
+      type={session.type}
+      zone={zone}
+      times={times}
+      onChange={setTimes}
+      saveTimes={() => history.correctTimes(session.id, times)}
+      onSaved={navigateBack}
+      footnote={footnote}
+    />
+  );
+}

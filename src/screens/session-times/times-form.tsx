@@ -1,0 +1,118 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { BackHeader } from '../../components/back-header';
+import { Button } from '../../components/button';
+import { FieldError } from '../../components/field-error';
+import { Numeral } from '../../components/numeral';
+import { Screen } from '../../components/screen';
+import { Text } from '../../components/text';
+import {
+  getSessionTimesError,
+  type SaveTimesResult,
+  type SessionTimes,
+} from '../../domain/history/session-times';
+import type { Session, SessionType } from '../../domain/sessions/session';
+import { formatDuration } from '../../domain/time/format-duration';
+import type { SessionZone } from '../../domain/time/session-zone';
+import { MINUTE_MS } from '../../domain/time/units';
+import { useNow } from '../../hooks/use-now';
+import { useSave } from '../../hooks/use-save';
+import { useServices } from '../../hooks/use-services';
+import { type SessionClock, useSessionClock } from '../../hooks/use-session-clock';
+import { TimeFields } from './time-fields';
+
+interface TimesFormProps {
+  title: string;
+  type: SessionType;
+  zone: SessionZone;
+  times: SessionTimes;
+  onChange: (times: SessionTimes) => void;
+  saveTimes: () => Promise<SaveTimesResult>;
+  onSaved: (sessionId: string) => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
+  /** Shown below the fields. */
+  footnote?: string;
+}
+
+/** The screen that adding and correcting a session share. */
+export function TimesForm({
+  title,
+  type,
+  zone,
+  times,
+  onChange,
+  saveTimes,
+  onSaved,
+  children,
+  footnote,
+}: TimesFormProps): ReactElement {
+  const services = useServices();
+  const clock = useSessionClock(zone);
+  const [recordedOnsetAt] = useState(times.onsetAt);
+  const [overlap, setOverlap] = useState<{ times: SessionTimes; otherSession: Session } | null>(
+    null,
+  );
+  const [isSaved, setIsSaved] = useState(false);
+  const { save, isSaving } = useSave(saveTimes, {
+    onSuccess(result) {
+      if (result.status === 'overlapping') setOverlap({ times, otherSession: result.otherSession });
+      if (result.status !== 'saved') return;
+      setIsSaved(true);
+      onSaved(result.sessionId);
+    },
+  });
+  // `useNow` rounds down, which would put a session that has just ended in the future.
+  const now = Math.max(useNow(), services.clock.getNow());
+  const error = getSessionTimesError(times, now);
+  const overlapMessage =
+    overlap?.times === times ? describeOverlap(overlap.otherSession, clock) : null;
+  const durationMin = (times.endedAt - times.startedAt) / MINUTE_MS;
+
+  return (
+    <Screen
+      header={<BackHeader title={title} />}
+      footer={
+        <>
+          <FieldError message={overlapMessage} />
+          <Button
+            label="Save"
+            variant={type === 'night' ? 'night' : 'primary'}
+            isDisabled={error !== null}
+            isLoading={isSaving || isSaved}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      {children}
+      <Numeral
+        text={durationMin > 0 ? `${formatDuration(durationMin)} in all` : '–'}
+        size={68}
+        unitSize={20}
+      />
+      <TimeFields
+        times={times}
+        onChange={onChange}
+        recordedOnsetAt={recordedOnsetAt}
+        zone={zone}
+        accent={type}
+        error={error}
+      />
+      {footnote ? (
+        <Text variant="secondary" color="tertiary">
+          {footnote}
+        </Text>
+      ) : null}
+    </Screen>
+  );
+}
+
+function describeOverlap(
+  { type, startedAt, endedAt }: Session,
+  { formatDate, formatTime }: SessionClock,
+): string {
+  if (endedAt === null) return `This overlaps the ${type} that is running now.`;
+  const interval = `${formatTime(startedAt)} – ${formatTime(endedAt)}`;
+  return `This overlaps your ${type} of ${formatDate(endedAt)}, ${interval}.`;
+}
