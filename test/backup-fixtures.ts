@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { AnyObject } from 'yup';
+
 import { createPickedFile } from '../dev/fakes/fake-files';
 import type { Services } from '../src/services/create-services';
 import type { TestPhone } from './test-phone';
@@ -9,7 +11,7 @@ import type { TestPhone } from './test-phone';
 export const VERSION_1_BACKUP = readFileSync(join(__dirname, 'fixtures/backup-v1.json'), 'utf8');
 
 /** The text of `VERSION_1_BACKUP` after `edit` has changed its parsed form. */
-export function editBackup(edit): string {
+export function editBackup(edit: (document: AnyObject) => void): string {
   const document = JSON.parse(VERSION_1_BACKUP);
   edit(document);
   return JSON.stringify(document);

@@ -5,7 +5,7 @@ import type { Database } from '../database/schema';
 import { insertTag } from '../database/tag-repository';
 import { ImportError } from '../domain/import/import-error';
 import { type ImportContent, parseImport } from '../domain/import/parse-import';
-import { type MergePlan, planMerge } from '../domain/import/plan-merge';
+import { type ImportReport, type MergePlan, planMerge } from '../domain/import/plan-merge';
 import type { Clock } from '../ports/clock';
 import type { Files, PickedFile } from '../ports/files';
 import type { BulkWriteService } from './bulk-write-service';
@@ -15,12 +15,6 @@ import type { Storage } from './storage';
 const BYTES_PER_MB = 1_000_000;
 const MAX_FILE_MB = 100;
 const SESSIONS_PER_INSERT = 50;
-
-/** A file and what merging it does, or did. */
-export interface ImportReport {
-  content: ImportContent;
-  plan: MergePlan;
-}
 
 export interface ImportService {
   /** Resolves to null when the user cancels. */

@@ -32,6 +32,12 @@ export interface MergePlan {
   addedSettings: Partial<Settings>;
 }
 
+/** A file and what merging it does, or did. */
+export interface ImportReport {
+  content: ImportContent;
+  plan: MergePlan;
+}
+
 export function planMerge(content: ImportContent, stored: StoredData, now: Instant): MergePlan {
   const isBackup = content.kind === 'backup';
   const sessions = classifySessions(content, stored.sessionIntervals, now);

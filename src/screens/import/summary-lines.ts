@@ -1,0 +1,97 @@
+import type { IconName } from '../../components/icon';
+import { MAX_ALARM_COUNT } from '../../domain/alarms/alarm';
+import type { BackupSession } from '../../domain/backup/backup';
+import { quoteValue } from '../../domain/import/import-error';
+import type { SkippedRow, SkipReason } from '../../domain/import/parse-sleep-export';
+import type { ImportReport, MergePlan } from '../../domain/import/plan-merge';
+import { formatDate } from '../../domain/time/format-time';
+import type { Instant } from '../../domain/time/units';
+
+const MAX_EXAMPLE_COUNT = 3;
+
+const SKIP_REASON_TITLES: Record<SkipReason, string> = {
+  missingTime: 'No start or end time',
+  unreadableTime: 'Unreadable date or time',
+  unknownTimeZone: 'Unknown time zone',
+  endNotAfterStart: 'Ends at or before its start',
+  tooLong: 'Longer than 24 hours',
+};
+
+export interface SummaryLine {
+  title: string;
+  count: number;
+  detail?: string;
+  icon?: IconName;
+}
+
+export function listAddedLines({ sessions, addedTags, addedAlarms }: MergePlan): SummaryLine[] {
+  const napCount = sessions.added.filter(({ type }) => type === 'nap').length;
+  const enabledAlarmCount = addedAlarms.filter(({ isEnabled }) => isEnabled).length;
+  const lines: SummaryLine[] = [
+    { icon: 'sun', title: 'Naps', count: napCount },
+    { icon: 'moon', title: 'Nights', count: sessions.added.length - napCount },
+    { icon: 'tag', title: 'Tags', count: addedTags.length },
+    {
+      icon: 'alarm-clock',
+      title: 'Alarms',
+      count: addedAlarms.length,
+      detail: enabledAlarmCount > 0 ? `${enabledAlarmCount} switched on` : 'None switched on',
+    },
+  ];
+  return lines.filter(({ count }) => count > 0);
+}
+
+/** One line for each reason for which part of the file is not added. */
+export function listOmittedLines({ content, plan }: ImportReport, now: Instant): SummaryLine[] {
+  const { present, overlapping, future } = plan.sessions;
+  const skippedRows = content.kind === 'sleepExport' ? content.skippedRows : [];
+  const lines: SummaryLine[] = [
+    { title: 'Already here', count: present.length },
+    {
+      title: 'Overlaps another session',
+      count: overlapping.length,
+      detail: listDates(overlapping, now),
+    },
+    { title: 'Ends in the future', count: future.length, detail: listDates(future, now) },
+    ...Object.entries(SKIP_REASON_TITLES).map(([reason, title]) => {
+      const rows = skippedRows.filter((row) => row.reason === reason);
+      return { title, count: rows.length, detail: describeRows(rows) };
+    }),
+    { title: 'Alarms already here', count: plan.presentAlarmCount },
+    {
+      title: 'Alarms over the limit',
+      count: plan.excessAlarmCount,
+      detail: `You can have ${MAX_ALARM_COUNT}. Delete some, then import again.`,
+    },
+  ];
+  return lines.filter(({ count }) => count > 0);
+}
+
+/** The days of the first and last of `sessions`, which are ordered oldest first. */
+export function formatDateRange(sessions: BackupSession[], now: Instant): string {
+  const boundarySessions = [...sessions.slice(0, 1), ...sessions.slice(-1)];
+  const dates = boundarySessions.map((session) => formatSessionDate(session, now));
+  return [...new Set(dates)].join(' – ');
+}
+
+function formatSessionDate({ endedAt, utcOffsetMin }: BackupSession, now: Instant): string {
+  return formatDate(endedAt, now, utcOffsetMin);
+}
+
+function listDates(sessions: BackupSession[], now: Instant): string {
+  return listExamples(sessions, (session) => formatSessionDate(session, now));
+}
+
+function describeRows(rows: SkippedRow[]): string {
+  const lineNumbers = listExamples(rows, ({ lineNumber }) => String(lineNumber));
+  const value = rows[0]?.value;
+  if (rows.length === 1) return `Line ${lineNumbers}${value ? `: ${quoteValue(value)}` : ''}`;
+  return `Lines ${lineNumbers}${value ? `, such as ${quoteValue(value)}` : ''}`;
+}
+
+/** "a, b, c and 4 more". */
+function listExamples<Item>(items: Item[], formatItem: (item: Item) => string): string {
+  const examples = items.slice(0, MAX_EXAMPLE_COUNT).map(formatItem).join(', ');
+  const otherCount = items.length - MAX_EXAMPLE_COUNT;
+  return otherCount > 0 ? `${examples} and ${otherCount} more` : examples;
+}

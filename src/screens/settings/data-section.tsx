@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '../../components/list-row';
+import { RowGroup } from '../../components/row-group';
+import { Section } from '../../components/section';
+import { useExport } from '../../hooks/use-export';
+import { useTags } from '../../hooks/use-tags';
+import { ExportSheet } from './export-sheet';
+
+export function DataSection(): ReactElement {
+  const tagCount = useTags().data?.length;
+  const { state, startExport, dismissFailure } = useExport();
+  return (
+    <Section title="Your data">
+      <RowGroup>
+        <ListRow
+          icon="tag"
+          title="Tags"
+          value={tagCount ? String(tagCount) : undefined}
+          onPress={() => router.navigate('/settings/tags')}
+        />
+        <ListRow
+          icon="upload"
+          title="Export backup"
+          subtitle="Everything, to keep safe or move to a new phone"
+          onPress={() => startExport('backup')}
+        />
+        <ListRow
+          icon="file-spreadsheet"
+          title="Export CSV"
+          subtitle="Your sessions, for a spreadsheet"
+          onPress={() => startExport('spreadsheet')}
+        />
+        <ListRow
+          icon="download"
+          title="Import"
+          subtitle="A backup, or another app’s history"
+          onPress={() => router.navigate('/settings/import')}
+        />
+      </RowGroup>
+      <ExportSheet state={state} onRetry={startExport} onDismissFailure={dismissFailure} />
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmSheet } from '../../components/confirm-sheet';
+import { ListRow } from '../../components/list-row';
+import { showToast } from '../../hooks/show-toast';
+import { useSave } from '../../hooks/use-save';
+import { useServices } from '../../hooks/use-services';
+
+export function DeleteAllRow(): ReactElement {
+  const { bulkWrites } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { save: deleteAllData, isSaving } = useSave(bulkWrites.deleteAllData, {
+    onSuccess() {
+      setIsConfirming(false);
+      showToast('All data deleted');
+    },
+  });
+  return (
+    <>
+      <ListRow
+        icon="trash-2"
+        iconColor="negative"
+        title="Delete all data"
+        titleColor="negative"
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Delete all data?"
+        message="This erases every session, tag, alarm and setting from this phone, and your alarms won’t ring. It can’t be undone, so export a backup first if you might want them back."
+        confirmLabel="Delete everything"
+        isLoading={isSaving}
+        onConfirm={() => deleteAllData()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '../../components/list-row';
+import { RowGroup } from '../../components/row-group';
+import { Section } from '../../components/section';
+import { SegmentedControl } from '../../components/segmented-control';
+import { Text } from '../../components/text';
+import { SENSITIVITIES, type Sensitivity } from '../../domain/detection/epoch';
+import { useSettings, useUpdateSettings } from '../../hooks/use-settings';
+import { colors, spacing } from '../../theme';
+import { CutoffRow } from './cutoff-row';
+
+const SENSITIVITY_TEXTS: Record<Sensitivity, { label: string; explanation: string }> = {
+  low: {
+    label: 'Low',
+    explanation:
+      'Ignores small movements. Try it in a shared or springy bed, or if your countdown starts late.',
+  },
+  normal: {
+    label: 'Normal',
+    explanation:
+      'Right for most beds. Go lower if your countdown starts late, higher if it starts while you’re awake.',
+  },
+  high: {
+    label: 'High',
+    explanation:
+      'Notices the smallest movements. Try it on firm foam, or if your countdown starts while you’re awake.',
+  },
+};
+
+const SENSITIVITY_OPTIONS = SENSITIVITIES.map((value) => ({
+  value,
+  label: SENSITIVITY_TEXTS[value].label,
+}));
+
+export function DetectionSection(): ReactElement {
+  const { sensitivity } = useSettings();
+  const { save } = useUpdateSettings();
+  return (
+    <Section title="Falling asleep">
+      <RowGroup>
+        <View style={styles.sensitivity}>
+          <ListRow icon="activity" title="Detection sensitivity" />
+          <SegmentedControl
+            label="Detection sensitivity"
+            options={SENSITIVITY_OPTIONS}
+            value={sensitivity}
+            onChange={(sensitivity) => save({ sensitivity })}
+            style={styles.control}
+          />
+          <Text variant="secondary" color="secondary">
+            {SENSITIVITY_TEXTS[sensitivity].explanation}
+          </Text>
+        </View>
+        <ListRow
+          icon="smartphone"
+          title="Test placement"
+          subtitle="See whether your phone feels you move"
+          onPress={() => router.navigate('/settings/placement')}
+        />
+        <CutoffRow />
+      </RowGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  sensitivity: { paddingBottom: spacing.lg },
+  control: { marginBottom: spacing.md, backgroundColor: colors.background },
+});
