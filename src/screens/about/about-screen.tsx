@@ -27,7 +27,7 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
       text: 'It has no account, no ads and no tracking, and it works in airplane mode. It never uses the microphone.',
     },
     {
-      icon: 'upload',
+      icon: 'share',
       title: 'Copies of your data',
       text: {
         ios: 'Your iPhone’s own backup, to iCloud or a computer, includes this app’s data. A file that you export goes only where you send it, and anyone who has it can read it.',

@@ -21,7 +21,7 @@ export function DataSection(): ReactElement {
           onPress={() => router.navigate('/settings/tags')}
         />
         <ListRow
-          icon="upload"
+          icon="share"
           title="Export backup"
           subtitle="Everything, to keep safe or move to a new phone"
           onPress={() => startExport('backup')}
@@ -33,7 +33,7 @@ export function DataSection(): ReactElement {
           onPress={() => startExport('spreadsheet')}
         />
         <ListRow
-          icon="download"
+          icon="file-down"
           title="Import"
           subtitle="A backup, or another app’s history"
           onPress={() => router.navigate('/settings/import')}
