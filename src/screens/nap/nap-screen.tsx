@@ -2,21 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
-import { Card, Divider } from '../../components/card';
+import { Card } from '../../components/card';
+import { Chip } from '../../components/chip';
 import { Numeral } from '../../components/numeral';
 import { Screen } from '../../components/screen';
-import { SwitchRow } from '../../components/switch-row';
 import { TabHeader } from '../../components/tab-header';
 import { getShortenedSleepMin } from '../../domain/sessions/nap-deadline';
 import { getLatestAlarmAt } from '../../domain/sessions/session-alarm';
 import { getDeadlineError } from '../../domain/sessions/session-setup';
 import { useReadiness } from '../../hooks/use-readiness';
 import { useTimeFormat } from '../../hooks/use-time-format';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { CircadianHintCard } from '../shared/circadian-hint-card';
 import { DEADLINE_ERROR_MESSAGES } from '../shared/deadline-error-messages';
 import { describeLatestAlarm } from '../shared/describe-latest-alarm';
-import { SilentSwitchReminder } from '../shared/iphone-reminders';
 import { NO_SENSOR_MESSAGES } from '../shared/no-sensor-messages';
 import { StartFooter } from '../shared/start-footer';
 import { TagPicker } from '../shared/tag-picker';
@@ -45,7 +44,7 @@ export function NapScreen(): ReactElement {
   return (
     <Screen
       hasTabBar
-      header={<TabHeader title="Nap" />}
+      header={<TabHeader title="Nap" action={!isSensorMissing && <Chip label="Plain timer" icon="timer" isSelected={isPlainTimer} maxFontScale={COMPACT_FONT_SCALE} onPress={() => change({ isPlainTimer: !isPlainTimer })} />} />}
       footer={
         <StartFooter
           sessionType="nap"
@@ -80,24 +79,14 @@ export function NapScreen(): ReactElement {
           onToggle={toggleDeadline}
           onPick={pickDeadline}
         />
-        <Divider />
-        <SwitchRow
-          icon="timer"
-          title="Plain timer"
-          subtitle="For a chair or a plane"
-          isOn={isPlainTimer}
-          isDisabled={isSensorMissing}
-          onChange={(isOn) => change({ isPlainTimer: isOn })}
-        />
       </Card>
       <TagPicker selectedTagIds={setup.tagIds} onChange={(tagIds) => change({ tagIds })} />
       <CircadianHintCard />
-      <SilentSwitchReminder />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  hero: { marginTop: -spacing.md },
   duration: { textAlign: 'center', marginBottom: -spacing.sm },
 });

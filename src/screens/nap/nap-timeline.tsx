@@ -61,7 +61,7 @@ export function NapTimeline({ isPlainTimer, deadline }: NapTimelineProps): React
           {isPlainTimer ? '' : 'Drift off'}
         </Text>
         <Text {...labelProps} color="nap" align="center" style={{ flex: endX - startX }}>
-          {isPlainTimer ? 'Counts from Start' : 'Sleep, then alarm'}
+          {isPlainTimer ? 'Counts from Start, for a chair or a plane' : 'Sleep, then alarm'}
         </Text>
         <Text {...labelProps} color="tertiary" align="right" style={{ flex: WIDTH - endX }}>
           {deadline && `By ${deadline}`}

@@ -70,7 +70,7 @@ function WakeTimeButton({
 }: NightDialProps & { wakeTargetAt: Instant; dialSize: number }): ReactElement {
   const { formatTime, uses24HourClock } = useTimeFormat();
   const { openPicker, pickerSheet } = useDateTimePicker();
-  const day = `Wake ${formatDay(wakeTargetAt, now).toLowerCase()} at`;
+  const day = `${formatDay(wakeTargetAt, now)} at`;
   const time = formatTime(wakeTargetAt);
   const timeLeft = `in ${formatTimeUntil(wakeTargetAt, now)}`;
 
@@ -87,7 +87,7 @@ function WakeTimeButton({
   return (
     <>
       <Touchable
-        aria-label={`${day} ${time}, ${timeLeft}, change time`}
+        aria-label={`Wake time, ${day} ${time}, ${timeLeft}, change time`}
         onPress={pickWakeTime}
         style={styles.button}
       >

@@ -17,7 +17,6 @@ import { useSettings } from '../../hooks/use-settings';
 import { useTimeFormat } from '../../hooks/use-time-format';
 import { DEADLINE_ERROR_MESSAGES } from '../shared/deadline-error-messages';
 import { describeLatestAlarm } from '../shared/describe-latest-alarm';
-import { SilentSwitchReminder } from '../shared/iphone-reminders';
 import { NO_SENSOR_MESSAGES } from '../shared/no-sensor-messages';
 import { StartFooter } from '../shared/start-footer';
 import { TagPicker } from '../shared/tag-picker';
@@ -61,7 +60,8 @@ export function NightScreen(): ReactElement {
               ? 'Change the wake time to start'
               : describeLatestAlarm(wakeTargetAt, formatTime)
           }
-          isValid={!deadlineError}
+          hasAlarm={hasAlarm}
+isValid={!deadlineError}
           createSetup={() => getSetupAt(refreshNow())}
         />
       }
@@ -95,7 +95,6 @@ export function NightScreen(): ReactElement {
         </Card>
       )}
       <TagPicker accent="night" selectedTagIds={tagIds} onChange={setTagIds} />
-      {hasAlarm && <SilentSwitchReminder />}
     </Screen>
   );
 }

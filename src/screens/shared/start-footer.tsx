@@ -9,7 +9,6 @@ import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { AlarmRiskLine } from './alarm-risk-line';
-import { VolumeReminder } from './iphone-reminders';
 import { PermissionNotice } from './permission-notice';
 
 const BUTTONS = {
@@ -17,10 +16,13 @@ const BUTTONS = {
   night: { label: 'Start night', variant: 'night' },
 } as const;
 
+const NOTE_PROPS = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
+
 interface StartFooterProps {
   sessionType: SessionType;
   /** When the alarm rings at the latest, or why Start is disabled. */
   summary: string;
+  hasAlarm?: boolean;
   isValid: boolean;
   /** Builds the setup for a start at this moment. */
   createSetup: () => SessionSetup;
@@ -30,10 +32,11 @@ interface StartFooterProps {
 export function StartFooter({
   sessionType,
   summary,
+  hasAlarm = true,
   isValid,
   createSetup,
 }: StartFooterProps): ReactElement {
-  const { session } = useServices();
+  const { platform, session } = useServices();
   const [openSheet, setOpenSheet] = useState<'guide' | 'permission' | null>(null);
   const { save: start } = useSave(
     (options: { shouldIgnoreBlock?: boolean }) => session.start(createSetup(), options),
@@ -47,12 +50,12 @@ export function StartFooter({
         <Text
           variant="secondary"
           color="secondary"
-          align="center"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+{...NOTE_PROPS}
         >
           {summary}
         </Text>
-        <VolumeReminder />
+        {/* An iPhone rings at its media volume, and stops sensing when it is locked. */}
+{platform === 'ios' && (<Text variant="caption" color="tertiary" {...NOTE_PROPS}>{hasAlarm ? 'Volume up, screen on: silent mode mutes a closed app' : 'Keep the screen on to track your sleep'}</Text>)}
       </View>
       <Button
         {...BUTTONS[sessionType]}
