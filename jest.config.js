@@ -6,15 +6,16 @@ const ESM_PACKAGES = 'kysely|d3-.*|internmap|lucide-react-native';
 function createPlatformProject(platform) {
   const preset = `jest-expo/${platform}`;
   const otherPlatform = platform === 'ios' ? 'android' : 'ios';
-  const [packagePattern, ...otherPatterns] = require(
-    `${preset}/jest-preset`,
-  ).transformIgnorePatterns;
+  const { transform, transformIgnorePatterns } = require(`${preset}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
   return {
     displayName: platform,
     preset,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
     testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.`],
     setupFiles: ['<rootDir>/test/setup-native.js'],
+    // lucide-react-native ships its icons as .mjs files, which the preset does not transform.
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ...otherPatterns,
