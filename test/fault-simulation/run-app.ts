@@ -1,0 +1,102 @@
+// The ways in which the simulated OS and user run the app's code.
+import assert from 'node:assert';
+
+import type { Services } from '../../src/services/create-services';
+import { expectZoneSeen } from './expected-alarms';
+import { checkInvariants } from './invariants';
+import { type Outcome, startSimulatedProcess } from './simulated-process';
+import type { Expectations, Simulation } from './simulation';
+
+type Operation = (services: Services) => Promise<unknown>;
+
+const KILL_PROBABILITY = 0.2;
+
+export function ensureProcess(simulation: Simulation): void {
+  if (simulation.process.isAlive) return;
+  simulation.process = startSimulatedProcess(simulation.phone);
+  simulation.isOpened = false;
+}
+
+/** Runs `task`, sometimes with a kill armed for one of the next `maxCallCount` calls. */
+export async function injectKill<Result>(
+  simulation: Simulation,
+  maxCallCount: number,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const { process, random } = simulation;
+  if (!simulation.isZoneUnseen && random.drawBoolean(KILL_PROBABILITY)) {
+    // Squaring favors the first calls, around the write.
+    process.remainingCallCount = Math.floor(random.drawFraction() ** 2 * maxCallCount);
+    simulation.trace.push(`  kill armed after ${process.remainingCallCount} calls`);
+  }
+  const result = await task();
+  process.remainingCallCount = Infinity;
+  return result;
+}
+
+/** Updates the expectations after the app has run to completion, which includes a reconciliation. */
+export function completeRun(simulation: Simulation): void {
+  const { expected, phone } = simulation;
+  const now = phone.clock.getNow();
+  const state = simulation.process.services.runtime.getState();
+  expected.alarms = expected.alarms.map((alarm) => ({
+    ...(simulation.isZoneUnseen
+      ? expectZoneSeen(
+          alarm,
+          state.alarms.find(({ id }) => id === alarm.id),
+          now,
+        )
+      : alarm),
+    requiredAfter: Math.min(alarm.requiredAfter, now),
+  }));
+  if (expected.session && !state.session) {
+    const { hasAlarm, hasRung, latestAt } = expected.session;
+    assert(hasAlarm ? hasRung : now >= latestAt, 'The session ended without ringing.');
+    expected.session = null;
+  }
+  assert(state.session?.id === expected.session?.id, 'A session that had ended is running.');
+  Object.assign(simulation, { interrupted: [], isZoneUnseen: false });
+  checkInvariants(simulation);
+  simulation.ringCountSinceRefill = 0;
+}
+
+/** Runs one of the launch methods. Resolves to whether the process survived. */
+export async function runLaunch(simulation: Simulation, operation: Operation): Promise<boolean> {
+  ensureProcess(simulation);
+  const outcome = await injectKill(simulation, 60, () => simulation.process.run(operation));
+  if (outcome === 'resolved') completeRun(simulation);
+  return outcome === 'resolved';
+}
+
+/** Brings the UI to the foreground, starting again after each kill. */
+export async function openApp(simulation: Simulation): Promise<void> {
+  const { lifecycle } = simulation.phone;
+  while (!(simulation.process.isAlive && simulation.isOpened && lifecycle.isInForeground())) {
+    await runLaunch(simulation, async (services) => {
+      lifecycle.setInForeground(true);
+      if (!simulation.isOpened) await services.open();
+      simulation.isOpened = true;
+    });
+  }
+}
+
+interface Command {
+  operation: Operation;
+  /** Matches the durable write that commits the command. */
+  commitPattern: RegExp;
+  /** The expectations once it is committed. */
+  getExpectations(previous: Expectations): Expectations;
+}
+
+/** Runs a user's command. What it committed must hold from then on, even if it was then killed. */
+export async function runCommand(simulation: Simulation, command: Command): Promise<Outcome> {
+  const { process, expected: previous } = simulation;
+  const outcome = await injectKill(simulation, 120, () => process.run(command.operation));
+  const isCommitted = process.durableWrites.some((write) => command.commitPattern.test(write));
+  const next = command.getExpectations(previous);
+  simulation.trace.push(`  ${outcome}, ${isCommitted ? 'committed' : 'not committed'}`);
+  if (isCommitted) simulation.expected = next;
+  if (outcome === 'killed') simulation.interrupted.push(previous, next);
+  if (outcome === 'resolved' && isCommitted) completeRun(simulation);
+  return outcome;
+}
