@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { Numeral } from '../../../components/numeral';
+import { Text } from '../../../components/text';
+import { RECENT_NIGHT_COUNT, type SleepSchedule } from '../../../domain/insights/sleep-schedule';
+import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
+import { formatDuration } from '../../../domain/time/format-duration';
+import { type TimeFormat, useTimeFormat } from '../../../hooks/use-time-format';
+import { ScheduleChart } from '../charts/schedule-chart';
+import { InsightCard, PendingCard } from './insight-card';
+
+interface ScheduleCardProps {
+  schedule: SleepSchedule | null;
+  nightCount: number;
+}
+
+export function ScheduleCard({ schedule, nightCount }: ScheduleCardProps): ReactElement {
+  const timeFormat = useTimeFormat();
+  if (!schedule) {
+    return (
+      <PendingCard
+        title={`Your last ${RECENT_NIGHT_COUNT} nights`}
+        sessionCount={nightCount}
+        requirement="Track 3 nights to see when you sleep."
+        accent="night"
+      />
+    );
+  }
+
+  const { bars, meanInBedMin } = schedule;
+  return (
+    <InsightCard
+      title={`Your last ${bars.length} nights`}
+      finding={
+        <>
+          <Numeral text={`${formatDuration(meanInBedMin)} in bed`} size={38} />
+          <Text variant="secondary" color="secondary">
+            {describeTypicalTimes(schedule, timeFormat)}
+          </Text>
+        </>
+      }
+      footnote={`Average of ${bars.length} nights, each dated by the day you got up.`}
+    >
+      <ScheduleChart schedule={schedule} />
+    </InsightCard>
+  );
+}
+
+function describeTypicalTimes({ typicalTimes }: SleepSchedule, timeFormat: TimeFormat): string {
+  if (!typicalTimes) return 'Your hours vary from night to night';
+  const [bedtime, wakeTime] = [typicalTimes.bedtimeMinuteOfDay, typicalTimes.wakeMinuteOfDay].map(
+    (minuteOfDay) => timeFormat.formatTimeOfDay(convertToTimeOfDay(minuteOfDay)),
+  );
+  return `Usually ${bedtime} to ${wakeTime}`;
+}

@@ -1,0 +1,102 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/text';
+import type { NightBar, SleepSchedule } from '../../../domain/insights/sleep-schedule';
+import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
+import { formatDuration } from '../../../domain/time/format-duration';
+import { formatDate } from '../../../domain/time/format-time';
+import { HOUR_MS } from '../../../domain/time/units';
+import { useNow } from '../../../hooks/use-now';
+import { useTimeFormat } from '../../../hooks/use-time-format';
+import { colors, COMPACT_FONT_SCALE, getTint, spacing } from '../../../theme';
+import { Bar } from './bar';
+import { BarAxis, BarRow } from './bar-row';
+
+const COLUMN_WIDTHS = { label: 48, value: 74 };
+const TICK_LABEL_WIDTH = 60;
+
+/** One bar a night, from bedtime to wake time. The part before sleep onset is dim. */
+export function ScheduleChart({ schedule }: { schedule: SleepSchedule }): ReactElement {
+  const { formatTimeOfDay, uses24HourClock } = useTimeFormat();
+  const now = useNow(HOUR_MS);
+  const { bars, tickPositionsMin } = schedule;
+  const scale = scaleLinear().domain([
+    Math.min(...tickPositionsMin),
+    Math.max(...tickPositionsMin),
+  ]);
+
+  function formatPosition(positionMin: number): string {
+    return formatTimeOfDay(convertToTimeOfDay(positionMin));
+  }
+
+  function formatTick(positionMin: number): string {
+    const time = formatPosition(positionMin);
+    return uses24HourClock ? time : time.replace(':00', '');
+  }
+
+  function describeBar(bar: NightBar): string {
+    const date = formatDate(bar.endedAt, now, bar.utcOffsetMin);
+    return `${date}: ${formatPosition(bar.bedtimePositionMin)} to ${formatPosition(bar.wakePositionMin)}.`;
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Bedtime to wake time. ${bars.map(describeBar).join(' ')}`}
+      style={styles.chart}
+    >
+      {bars.map((bar) => {
+        const start = scale(bar.bedtimePositionMin);
+        const onset = scale(bar.onsetPositionMin ?? bar.bedtimePositionMin);
+        const end = scale(bar.wakePositionMin);
+        const [weekday, dayOfMonth] = formatDate(bar.endedAt, now, bar.utcOffsetMin).split(' ');
+        return (
+          <BarRow
+            key={bar.endedAt}
+            label={`${weekday} ${dayOfMonth}`}
+            value={formatDuration(bar.inBedMin)}
+            valueColor="secondary"
+            columnWidths={COLUMN_WIDTHS}
+          >
+            <Bar
+              thickness={14}
+              segments={[
+                { start: 0, end: 1, color: colors.divider },
+                { start, end, color: getTint('night', 0.4) },
+                { start: onset, end, color: colors.night },
+              ]}
+            />
+          </BarRow>
+        );
+      })}
+      <BarAxis columnWidths={COLUMN_WIDTHS}>
+        <View style={styles.ticks}>
+          {tickPositionsMin.map((positionMin) => (
+            <View key={positionMin} style={styles.tick}>
+              <Text
+                variant="caption"
+                color="tertiary"
+                align="center"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.tickLabel}
+              >
+                {formatTick(positionMin)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </BarAxis>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.sm },
+  ticks: { flexDirection: 'row', justifyContent: 'space-between' },
+  // A tick has no width of its own, so its label is centered on its position.
+  tick: { width: 0, alignItems: 'center' },
+  tickLabel: { width: TICK_LABEL_WIDTH },
+});

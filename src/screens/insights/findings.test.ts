@@ -1,0 +1,37 @@
+import { describeChange, describeComparisons, describeTagEffect } from './findings';
+
+function buildComparison(subjectMean, baselineMean) {
+  return { subject: { mean: subjectMean }, baseline: { mean: baselineMean } };
+}
+
+test.each([
+  [[21, 15], [0.9, 0.9], 'You fall asleep 6 min later after a nap'],
+  [[12, 15], [0.8, 0.9], 'You fall asleep 3 min sooner after a nap'],
+  [[15.2, 15], [0.87, 0.9], 'Your efficiency is 3% lower after a nap'],
+  [[null, 15], [0.95, 0.9], 'Your efficiency is 5% higher after a nap'],
+  [[15, 15], [0.901, 0.9], 'You sleep about the same after a nap'],
+])('latencies %j and efficiencies %j read "%s"', (latencies, efficiencies, expected) => {
+  const comparisons = [
+    { metric: 'latencyMin', comparison: buildComparison(...latencies) },
+    { metric: 'efficiency', comparison: buildComparison(...efficiencies) },
+  ];
+
+  expect(describeComparisons(comparisons, 'after a nap')).toBe(expected);
+});
+
+test.each([
+  ['mood', 0.9, 'goes with a better mood'],
+  ['mood', -0.3, 'goes with a lower mood'],
+  ['mood', 0.02, 'goes with your usual mood'],
+  ['efficiency', -0.05, 'goes with lower efficiency'],
+])('a tag with a %s difference of %f "%s"', (metric, difference, expected) => {
+  expect(describeTagEffect(metric, difference)).toBe(expected);
+});
+
+test.each([
+  [11, 13, '−2 min vs prior 7 days'],
+  [11, 11.2, 'Same as prior 7 days'],
+  [11, null, null],
+])('a latency of %s after %s reads %j', (mean, previousMean, expected) => {
+  expect(describeChange('latencyMin', buildComparison(mean, previousMean), 7)).toBe(expected);
+});
