@@ -2,9 +2,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider } from '../../components/card';
 import { IconButton } from '../../components/icon-button';
 import { ListRow } from '../../components/list-row';
+import { RowGroup } from '../../components/row-group';
 import { TextField } from '../../components/text-field';
 import { type AlarmDraft, MAX_ALARM_LABEL_LENGTH } from '../../domain/alarms/alarm';
 import { getLabelError, setDraftDate, toggleRepeatDay } from '../../domain/alarms/alarm-draft';
@@ -14,7 +14,7 @@ import { SOUND_NAMES } from '../../domain/alarms/sounds';
 import { getLocalDate } from '../../domain/time/local-time';
 import { useNow } from '../../hooks/use-now';
 import { useSettings } from '../../hooks/use-settings';
-import { SoundSheet } from '../shared/sound-sheet';
+import { SoundPicker } from '../shared/sound-picker';
 import { useDateTimePicker } from '../shared/use-date-time-picker';
 import { WeekdayPicker } from './weekday-picker';
 
@@ -28,9 +28,8 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
   const now = useNow();
   const { soundId: defaultSoundId } = useSettings();
   const { openPicker, pickerSheet } = useDateTimePicker();
-  const [isSoundSheetVisible, setIsSoundSheetVisible] = useState(false);
+  const [isSoundPickerVisible, setIsSoundPickerVisible] = useState(false);
   const label = draft.label ?? '';
-  const soundId = draft.soundId ?? defaultSoundId;
 
   function pickDate(): void {
     openPicker({
@@ -57,7 +56,7 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
         selectedWeekdays={draft.repeatDays}
         onToggle={(weekday) => onChange(toggleRepeatDay(draft, weekday))}
       />
-      <Card isList>
+      <RowGroup>
         <View style={styles.dateRow}>
           <View style={styles.dateButton}>
             <ListRow
@@ -76,20 +75,20 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
             />
           )}
         </View>
-        <Divider />
         <ListRow
           icon="music"
           title="Sound"
-          value={SOUND_NAMES[soundId]}
-          onPress={() => setIsSoundSheetVisible(true)}
+          value={SOUND_NAMES[draft.soundId ?? defaultSoundId]}
+          onPress={() => setIsSoundPickerVisible(true)}
         />
-      </Card>
+      </RowGroup>
       {pickerSheet}
-      {isSoundSheetVisible && (
-        <SoundSheet
-          selectedSoundId={soundId}
-          onSelect={(selectedSoundId) => onChange({ ...draft, soundId: selectedSoundId })}
-          onClose={() => setIsSoundSheetVisible(false)}
+      {isSoundPickerVisible && (
+        <SoundPicker
+          soundId={draft.soundId}
+          onSelect={(soundId) => onChange({ ...draft, soundId })}
+          onSelectDefault={() => onChange({ ...draft, soundId: null })}
+          onClose={() => setIsSoundPickerVisible(false)}
         />
       )}
     </>
