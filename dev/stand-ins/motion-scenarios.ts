@@ -22,9 +22,9 @@ export const MOTION_SCENARIOS = {
       : getSleepMotion(elapsedMs),
   moving: getFidgeting,
   still: () => RESTING_G,
-  /** Lies still for 35 s and then turns over, as the placement test asks. */
+  /** Lies still for 28 s and then turns over, as the placement test asks. */
   turnsOver: (elapsedMs) =>
-    isInEpisode(elapsedMs, 39 * SECOND_MS, 4 * SECOND_MS) ? TURN_G / 4 : RESTING_G,
+    isInEpisode(elapsedMs, 32 * SECOND_MS, 4 * SECOND_MS) ? TURN_G / 4 : RESTING_G,
   noSamples: () => null,
 } satisfies Record<string, MotionScenario>;
 

@@ -7,6 +7,7 @@ import { createExportService, type ExportService } from './export-service';
 import { createImportService, type ImportService } from './import-service';
 import { createInsightService, type InsightService } from './insight-service';
 import { createLaunchService, type LaunchService } from './launch-service';
+import { createPlacementService, type PlacementService } from './placement-service';
 import { createReadinessService, type ReadinessService } from './readiness-service';
 import { createRingingService, type RingingService } from './ringing-service';
 import { createRuntime, type Runtime } from './runtime/runtime';
@@ -31,6 +32,7 @@ export interface Services
   imports: ImportService;
   history: HistoryService;
   insights: InsightService;
+  placement: PlacementService;
   readiness: ReadinessService;
   ringing: RingingService;
   session: SessionService;
@@ -67,6 +69,7 @@ export function createServices(adapters: Adapters): Services {
     imports: createImportService({ ...dependencies, bulkWrites }),
     history: createHistoryService(dependencies),
     insights: createInsightService(dependencies),
+    placement: createPlacementService(dependencies),
     readiness,
     ringing,
     session: createSessionService(dependencies),

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { BedIllustration } from '../../components/bed-illustration';
+import { Card } from '../../components/card';
+import { ListRow } from '../../components/list-row';
+import { Text } from '../../components/text';
+import { PLACEMENT_TEST_MS } from '../../domain/placement/placement-schedule';
+import { SECOND_MS } from '../../domain/time/units';
+
+const ILLUSTRATION_HEIGHT_SHARE = 0.22;
+
+export function PlacementIntro(): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      <BedIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} />
+      <Text role="heading" variant="subtitle" align="center">
+        Can your phone feel you move?
+      </Text>
+      <Text color="secondary" align="center">
+        It takes {PLACEMENT_TEST_MS / SECOND_MS} seconds, and you don’t need to look at the screen.
+      </Text>
+      <Card isList>
+        <ListRow
+          icon="smartphone"
+          title="Put the phone down and lie still"
+          subtitle="On the mattress, where it will be as you sleep"
+        />
+        <ListRow
+          icon="vibrate"
+          title="After the first buzz, turn over"
+          subtitle="Then turn back, without touching the phone"
+        />
+        <ListRow icon="check" title="At the second buzz, you’re done" />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { BackHeader, navigateBack } from '../../components/back-header';
+import { Button } from '../../components/button';
+import { Screen } from '../../components/screen';
+import { usePlacementTest } from '../../hooks/use-placement-test';
+import { useReadiness } from '../../hooks/use-readiness';
+import { NO_SENSOR_VERDICT } from './describe-result';
+import { PlacementCountdown } from './placement-countdown';
+import { PlacementIntro } from './placement-intro';
+import { ResultActions, ResultView } from './result-view';
+import { VerdictView } from './verdict-view';
+
+export function PlacementScreen(): ReactElement {
+  const isSensorMissing = useReadiness()?.isSensorAvailable === false;
+  const { progress, startTest, cancelTest } = usePlacementTest();
+  const header = <BackHeader title="Test placement" />;
+
+  if (isSensorMissing) {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigateBack} />}>
+        <VerdictView {...NO_SENSOR_VERDICT} />
+      </Screen>
+    );
+  }
+  if (progress === null) {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label="Start test" haptic="impact" onPress={startTest} />}
+      >
+        <PlacementIntro />
+      </Screen>
+    );
+  }
+  if (progress.status === 'running') {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label="Cancel" variant="secondary" onPress={cancelTest} />}
+      >
+        <PlacementCountdown phase={progress.phase} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<ResultActions result={progress.result} onRetry={startTest} />}>
+      <ResultView result={progress.result} />
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import type { MotionSample } from '../domain/detection/epoch';
+import type { SampledEpoch } from '../domain/detection/epoch-accumulator';
+import { evaluatePlacement, type PlacementResult } from '../domain/placement/evaluate-placement';
+import {
+  CUE_MS,
+  getPlacementSchedule,
+  type PlacementPhase,
+} from '../domain/placement/placement-schedule';
+import type { Adapters } from '../ports/adapters';
+import type { Runtime } from './runtime/runtime';
+
+export type PlacementProgress =
+  { status: 'running'; phase: PlacementPhase } | { status: 'finished'; result: PlacementResult };
+
+export interface PlacementService {
+  /**
+   * Runs the placement test. A vibration is the cue to turn over, and another marks the end. A
+   * ringing alarm or a move to the background interrupts it. Returns a function that cancels it.
+   */
+  startTest(onProgress: (progress: PlacementProgress) => void): () => void;
+}
+
+interface Dependencies extends Pick<
+  Adapters,
+  'clock' | 'display' | 'lifecycle' | 'motionSensor' | 'player'
+> {
+  runtime: Runtime;
+}
+
+export function createPlacementService({
+  clock,
+  display,
+  lifecycle,
+  motionSensor,
+  player,
+  runtime,
+}: Dependencies): PlacementService {
+  /** A ringing alarm owns the player and the display. */
+  const isRinging = (): boolean => runtime.getState().ring !== null;
+
+  function playCue(): void {
+    player.startVibration();
+    clock.setTimer(() => {
+      if (!isRinging()) player.stopVibration();
+    }, CUE_MS);
+  }
+
+  function setScreenAwake(isAwake: boolean): void {
+    // If this fails and the phone locks, the test reports an interruption.
+    if (!isRinging()) display.setMode(isAwake ? 'awake' : 'normal').catch(() => {});
+  }
+
+  function startTest(onProgress: (progress: PlacementProgress) => void): () => void {
+    const startedAt = clock.getNow();
+    const { preparing, still, turning } = getPlacementSchedule(startedAt);
+    const samples: MotionSample[] = [];
+
+    function beginTurning(): void {
+      playCue();
+      onProgress({ status: 'running', phase: turning });
+    }
+
+    function complete(): void {
+      finish(evaluatePlacement(selectSamples(samples, still), selectSamples(samples, turning)));
+      playCue();
+    }
+
+    function finish(result: PlacementResult): void {
+      stop();
+      onProgress({ status: 'finished', result });
+    }
+
+    function checkInterruption(): void {
+      if (isRinging() || !lifecycle.isInForeground()) finish({ outcome: 'interrupted' });
+    }
+
+    function stop(): void {
+      for (const cleanUp of cleanUps.splice(0)) cleanUp();
+    }
+
+    const cleanUps = [
+      motionSensor.subscribe((sample) => samples.push(sample)),
+      clock.setTimer(
+        () => onProgress({ status: 'running', phase: still }),
+        still.startedAt - startedAt,
+      ),
+      clock.setTimer(beginTurning, turning.startedAt - startedAt),
+      clock.setTimer(complete, turning.endedAt - startedAt),
+      lifecycle.subscribe(checkInterruption),
+      runtime.subscribe(checkInterruption),
+      () => setScreenAwake(false),
+    ];
+    setScreenAwake(true);
+    onProgress({ status: 'running', phase: preparing });
+    return stop;
+  }
+
+  return { startTest };
+}
+
+function selectSamples(samples: MotionSample[], phase: PlacementPhase): SampledEpoch {
+  const { measuredFromAt, endedAt } = phase;
+  return {
+    startedAt: measuredFromAt,
+    samples: samples.filter(
+      ({ timestampMs }) => timestampMs >= measuredFromAt && timestampMs < endedAt,
+    ),
+  };
+}
