@@ -39,3 +39,55 @@ export function buildCompletedSession(
   });
   return completeSession(session, fields.endedAt, epochs ?? []);
 }
+
+interface SeedExtras {
+  tagNames?: string[];
+  epochs?: Epoch[];
+}
+
+export type SeedSessionFields = Parameters<typeof buildCompletedSession>[0] & SeedExtras;
+
+/** A completed session for the `sessions` of a seed. */
+export function buildSeedSession({
+  tagNames,
+  epochs,
+  ...fields
+}: SeedSessionFields): CompletedSession & SeedExtras {
+  return { ...buildCompletedSession(fields, epochs), tagNames, epochs };
+}
+
+/** A nap from 10:00 to 10:29 on 12 January 2027, with onset at 10:09. Its id is `nap`. */
+export function buildTrackedNap(
+  fields: Partial<SeedSessionFields> = {},
+): CompletedSession & SeedExtras {
+  const startedAt = Date.parse('2027-01-12T10:00');
+  return buildSeedSession({
+    id: 'nap',
+    startedAt,
+    onsetAt: startedAt + 9 * MINUTE_MS,
+    endedAt: startedAt + 29 * MINUTE_MS,
+    epochs: buildEpochs(startedAt, [
+      ['moving', 9],
+      ['still', 20],
+    ]),
+    ...fields,
+  });
+}
+
+/** A night from 23:00 on 11 January 2027, with onset after the first segment. Its id is `night`. */
+export function buildTrackedNight(
+  segments: [MotionSegment, ...MotionSegment[]],
+  fields: Partial<SeedSessionFields> = {},
+): CompletedSession & SeedExtras {
+  const startedAt = Date.parse('2027-01-11T23:00');
+  const durationMin = segments.reduce((sum, [, segmentMin]) => sum + segmentMin, 0);
+  return buildSeedSession({
+    id: 'night',
+    type: 'night',
+    startedAt,
+    onsetAt: startedAt + segments[0][1] * MINUTE_MS,
+    endedAt: startedAt + durationMin * MINUTE_MS,
+    epochs: buildEpochs(startedAt, segments),
+    ...fields,
+  });
+}
