@@ -13,7 +13,7 @@ export interface Export {
   state: ExportState;
   /** Writes the file and opens the share sheet. Never rejects. */
   startExport: (kind: ExportKind) => Promise<void>;
-  dismissFailure: () => void;
+  dismiss: () => void;
 }
 
 export function useExport(): Export {
@@ -35,5 +35,5 @@ export function useExport(): Export {
     }
   }
 
-  return { state, startExport, dismissFailure: () => setState({ status: 'idle' }) };
+  return { state, startExport, dismiss: () => setState({ status: 'idle' }) };
 }

@@ -17,8 +17,8 @@ export interface Import {
   state: ImportState;
   /** Opens the file picker and previews the file. Cancelling the picker keeps the state. */
   chooseFile: () => Promise<void>;
-  /** Resolves to what was merged, or to null on failure. */
-  saveImport: (preview: ImportReport) => Promise<ImportReport | null>;
+  /** Resolves to whether the previewed file was saved. */
+  saveImport: (preview: ImportReport) => Promise<boolean>;
 }
 
 export function useImport(): Import {
@@ -38,16 +38,16 @@ export function useImport(): Import {
     }
   }
 
-  async function saveImport(preview: ImportReport): Promise<ImportReport | null> {
+  async function saveImport(preview: ImportReport): Promise<boolean> {
     const showProgress = (progress: number): void => setState({ status: 'saving', progress });
     showProgress(0);
     try {
       const report = await imports.applyImport(preview.content, showProgress);
       setState({ status: 'saved', report });
-      return report;
+      return true;
     } catch {
       setState({ status: 'saveFailed', report: preview });
-      return null;
+      return false;
     }
   }
 

@@ -7,6 +7,7 @@ import {
   readSharedText,
   VERSION_1_BACKUP,
 } from '../../test/backup-fixtures';
+import { createNapSetup } from '../../test/fixtures';
 import { buildCompletedSession, buildEpochs } from '../../test/session-fixtures';
 import { createTestPhone } from '../../test/test-phone';
 import { saveEpochs } from '../database/epoch-repository';
@@ -61,16 +62,9 @@ test('each file is named for the day of the export', async () => {
 });
 
 test('a backup leaves out running and cancelled sessions', async () => {
-  const setup = {
-    type: 'nap',
-    plannedSleepMin: 20,
-    deadlineAt: null,
-    isPlainTimer: true,
-    tagIds: [],
-  };
-  await services.session.start(setup);
+  await services.session.start(createNapSetup());
   await services.session.cancel();
-  await services.session.start(setup);
+  await services.session.start(createNapSetup());
   expect(JSON.parse(await exportBackupText(phone, services)).sessions).toEqual([]);
 });
 

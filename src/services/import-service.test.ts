@@ -118,5 +118,13 @@ test('a file of exactly 100 MB is read', async () => {
 
 test('a file that cannot be read is refused with the cause', async () => {
   const file = { name: 'a.zip', sizeBytes: 1, readText: () => Promise.reject(new Error('EILSEQ')) };
-  await expect(services.imports.previewImport(file)).rejects.toThrow(/couldn’t be read as text/);
+  await expect(services.imports.previewImport(file)).rejects.toThrow(/couldn't be read as text/);
+});
+
+test('imported nights feed the circadian hint', async () => {
+  await importText(services, THREE_NIGHTS_CSV);
+  // The mean wake time is 07:10, and the window opens 6 h later.
+  expect(await services.insights.getCircadianHint()).toMatchObject({
+    startMinuteOfDay: 13 * 60 + 10,
+  });
 });

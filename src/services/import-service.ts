@@ -65,12 +65,12 @@ async function readFileText(file: PickedFile): Promise<string> {
   const sizeMb = Math.ceil(file.sizeBytes / BYTES_PER_MB);
   if (sizeMb > MAX_FILE_MB) {
     throw new ImportError(
-      `This file is ${sizeMb} MB, and the limit is ${MAX_FILE_MB} MB. Check that it’s the right file.`,
+      `This file is ${sizeMb} MB, and the limit is ${MAX_FILE_MB} MB. Check that it's the right file.`,
     );
   }
   return file.readText().catch((cause) => {
     throw new ImportError(
-      'This file couldn’t be read as text. Choose a backup or a CSV file that is saved on this ' +
+      "This file couldn't be read as text. Choose a backup or a CSV file that is saved on this " +
         'phone. If yours is inside a ZIP file, unpack it first.',
       { cause },
     );

@@ -37,7 +37,7 @@ test('a backup cut off at any length is refused as cut off', () => {
 });
 
 test.each(['{"version":1,"sessions":[]}', '{ not JSON'])('%s is refused as foreign', (text) => {
-  expect(() => parseText(text)).toThrow(/isn’t a Nap Timer Alarm backup/);
+  expect(() => parseText(text)).toThrow(/isn't a Nap Timer Alarm backup/);
 });
 
 test('a newer version is refused before its records are validated', () => {

@@ -13,7 +13,7 @@ import {
 import { backupHeaderSchema, backupSessionSchema } from './backup-schemas';
 
 const FOREIGN_MESSAGE =
-  'This file isn’t a Nap Timer Alarm backup. Choose a file that “Export backup” made.';
+  "This file isn't a Nap Timer Alarm backup. Choose a file that “Export backup” made.";
 const INCOMPLETE_MESSAGE =
   'This backup is cut off or damaged. Copy the whole file to this phone again, or export a new one.';
 

@@ -15,11 +15,11 @@ import {
 } from './parse-sleep-export';
 import { truncateText } from './truncate-text';
 
-export interface BackupContent extends Backup {
+interface BackupContent extends Backup {
   kind: 'backup';
 }
 
-export interface SleepExportContent extends Pick<Backup, 'sessions' | 'tags'> {
+interface SleepExportContent extends Pick<Backup, 'sessions' | 'tags'> {
   kind: 'sleepExport';
   appName: string;
   skippedRows: SkippedRow[];

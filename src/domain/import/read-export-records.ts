@@ -48,7 +48,7 @@ export function findExportLayout(text: string): ExportLayout {
     if (format) return { format, delimiter };
   }
   throw new ImportError(
-    'This isn’t a backup or a sleep export: no columns for start and end times were found. Choose ' +
+    "This isn't a backup or a sleep export: no columns for start and end times were found. Choose " +
       'a Nap Timer Alarm backup, or a CSV file from Sleep Cycle, Sleep as Android or Plees ' +
       'Tracker. If yours is inside a ZIP file, unpack it first.',
   );

@@ -30,13 +30,13 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
       icon: 'share',
       title: 'Copies of your data',
       text: {
-        ios: 'Your iPhone’s own backup, to iCloud or a computer, includes this app’s data. A file that you export goes only where you send it, and anyone who has it can read it.',
+        ios: "Your iPhone's own backup, to iCloud or a computer, includes this app's data. A file that you export goes only where you send it, and anyone who has it can read it.",
         android:
-          'Android’s cloud backup leaves this app out, so export a backup before you change phones. That file goes only where you send it, and anyone who has it can read it.',
+          "Android's cloud backup leaves this app out, so export a backup before you change phones. That file goes only where you send it, and anyone who has it can read it.",
       },
     },
   ],
-  'How it knows you’re asleep': [
+  "How it knows you're asleep": [
     {
       icon: 'activity',
       title: 'It feels the mattress move',
@@ -48,11 +48,11 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
       text: 'Your countdown then runs from the moment you became still, so those five minutes are part of your nap.',
     },
   ],
-  'What it can’t tell': [
+  "What it can't tell": [
     {
       icon: 'moon',
-      title: 'Stillness isn’t always sleep',
-      text: 'Lying still awake, or a phone on the nightstand, looks like sleep, and the alarm comes early. Tap “I’m awake” to start over.',
+      title: "Stillness isn't always sleep",
+      text: "Lying still awake, or a phone on the nightstand, looks like sleep, and the alarm comes early. Tap “I'm awake” to start over.",
     },
     {
       icon: 'vibrate',
@@ -62,7 +62,7 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
     {
       icon: 'info',
       title: 'Every figure is an estimate',
-      text: 'This isn’t a medical device, and it can’t see sleep stages. If your sleep worries you, talk to a doctor.',
+      text: "This isn't a medical device, and it can't see sleep stages. If your sleep worries you, talk to a doctor.",
     },
   ],
 };
@@ -70,7 +70,7 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
 export function AboutScreen(): ReactElement {
   const { platform } = useServices();
   return (
-    <Screen header={<BackHeader title="Privacy and how it works" />}>
+    <Screen header={<BackHeader title="Privacy and detection" />}>
       <View style={styles.hero}>
         <SunriseIllustration />
         <Text variant="subtitle" align="center">

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { BackHeader, navigateBack } from '../../components/back-header';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
+import { OutcomeView } from '../../components/outcome-view';
 import { Screen } from '../../components/screen';
 import { hasAdditions, type ImportReport } from '../../domain/import/plan-merge';
 import { showToast } from '../../hooks/show-toast';
@@ -11,7 +12,6 @@ import { type ImportState, useImport } from '../../hooks/use-import';
 import { useServices } from '../../hooks/use-services';
 import { PermissionNotice } from '../shared/permission-notice';
 import { ImportProgress } from './import-progress';
-import { ImportRefusal } from './import-refusal';
 import { ImportSources } from './import-sources';
 import { ImportSummary } from './import-summary';
 
@@ -23,11 +23,12 @@ export function ImportScreen(): ReactElement {
   usePreventRemove(state.status === 'saving', () => showToast('Still importing'));
 
   async function importFile(preview: ImportReport): Promise<void> {
-    const report = await saveImport(preview);
-    // A new phone can receive alarms before it has ever been asked to allow notifications.
-    if (!report?.plan.addedAlarms.some(({ isEnabled }) => isEnabled)) return;
-    const isGranted = await readiness.requestPermission();
-    setIsAlarmBlocked(!isGranted || runtime.getState().hasSchedulingFailed);
+    const hasEnabledAlarm = preview.plan.addedAlarms.some(({ isEnabled }) => isEnabled);
+    // The permission comes first, because iOS refuses to schedule without it.
+    const isPermissionGranted = hasEnabledAlarm && (await readiness.requestPermission());
+    if ((await saveImport(preview)) && hasEnabledAlarm) {
+      setIsAlarmBlocked(!isPermissionGranted || runtime.getState().hasSchedulingFailed);
+    }
   }
 
   return (
@@ -35,21 +36,33 @@ export function ImportScreen(): ReactElement {
       header={<BackHeader title="Import" />}
       footer={<ImportActions state={state} onChooseFile={chooseFile} onImport={importFile} />}
     >
-      <ImportBody state={state} />
+      <ImportBody state={state} onChooseFile={chooseFile} />
       <PermissionNotice isVisible={isAlarmBlocked} onContinue={closeNotice} onClose={closeNotice} />
     </Screen>
   );
 }
 
-function ImportBody({ state }: { state: ImportState }): ReactElement {
+interface ImportBodyProps {
+  state: ImportState;
+  onChooseFile: () => Promise<void>;
+}
+
+function ImportBody({ state, onChooseFile }: ImportBodyProps): ReactElement {
   switch (state.status) {
     case 'idle':
-      return <ImportSources />;
+      return <ImportSources onChooseFile={onChooseFile} />;
     case 'reading':
     case 'saving':
       return <ImportProgress {...state} />;
     case 'refused':
-      return <ImportRefusal message={state.message} />;
+      return (
+        <OutcomeView
+          icon="circle-alert"
+          color="negative"
+          title="Nothing was imported"
+          message={state.message}
+        />
+      );
     case 'ready':
     case 'saved':
       return <ImportSummary report={state.report} isSaved={state.status === 'saved'} />;
@@ -58,7 +71,7 @@ function ImportBody({ state }: { state: ImportState }): ReactElement {
         <>
           <Banner
             tone="error"
-            message="Couldn't save, so nothing was changed. Check that there’s free space, then try again."
+            message="Couldn't save, so nothing was changed. Check that there's free space, then try again."
           />
           <ImportSummary report={state.report} isSaved={false} />
         </>
@@ -66,9 +79,7 @@ function ImportBody({ state }: { state: ImportState }): ReactElement {
   }
 }
 
-interface ImportActionsProps {
-  state: ImportState;
-  onChooseFile: () => Promise<void>;
+interface ImportActionsProps extends ImportBodyProps {
   onImport: (preview: ImportReport) => Promise<void>;
 }
 
@@ -87,7 +98,7 @@ function ImportActions({ state, onChooseFile, onImport }: ImportActionsProps): R
       return (
         <>
           {state.status !== 'saved' && hasAdditions(state.report.plan) ? (
-            <Button label="Add to this phone" onPress={() => onImport(state.report)} />
+            <Button label="Import" onPress={() => onImport(state.report)} />
           ) : (
             <Button label="Done" onPress={navigateBack} />
           )}

@@ -57,7 +57,7 @@ export function ImportSummary({ report, isSaved }: ImportSummaryProps): ReactEle
               <ListRow
                 icon="settings"
                 title="Settings"
-                subtitle="Except any you’ve chosen on this phone"
+                subtitle="Except any you've chosen on this phone"
               />
             )}
           </RowGroup>

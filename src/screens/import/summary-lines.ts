@@ -46,7 +46,7 @@ export function listOmittedLines({ content, plan }: ImportReport, now: Instant):
   const { present, overlapping, future } = plan.sessions;
   const skippedRows = content.kind === 'sleepExport' ? content.skippedRows : [];
   const lines: SummaryLine[] = [
-    { title: 'Already here', count: present.length },
+    { title: 'Sessions already here', count: present.length },
     {
       title: 'Overlaps another session',
       count: overlapping.length,

@@ -10,8 +10,7 @@ import { SoundRow } from './sound-row';
 import { TestAlarmRow } from './test-alarm-row';
 
 const IPHONE_QUIET_WAKE_LIMIT =
-  'Quiet wake needs the app open on screen. If it’s closed or your iPhone is locked, the alarm ' +
-  'rings with sound at once.';
+  'If the app is closed or your iPhone is locked, Quiet wake rings with sound at once.';
 
 export function AlarmSection(): ReactElement {
   const { platform } = useServices();
@@ -21,21 +20,21 @@ export function AlarmSection(): ReactElement {
     <Section title="Alarm" footnote={platform === 'ios' ? IPHONE_QUIET_WAKE_LIMIT : undefined}>
       <RowGroup>
         <SoundRow />
+        <TestAlarmRow />
         <SwitchRow
           icon="volume-2"
           title="Volume ramp"
-          subtitle={`Soft at first, full in ${RAMP_SEC} seconds`}
+          subtitle={`Rises over ${RAMP_SEC} seconds`}
           isOn={rampSec > 0}
           onChange={(isOn) => save({ rampSec: isOn ? RAMP_SEC : 0 })}
         />
         <SwitchRow
           icon="vibrate"
           title="Quiet wake"
-          subtitle="Vibrates for a minute before any sound. For a baby or a shared room."
+          subtitle="Vibrates for a minute first, so a baby or partner can sleep on"
           isOn={isQuietWakeEnabled}
           onChange={(isOn) => save({ isQuietWakeEnabled: isOn })}
         />
-        <TestAlarmRow />
       </RowGroup>
     </Section>
   );

@@ -32,7 +32,7 @@ export function CutoffRow(): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         <Text color="secondary">
-          Sets “Wake me by” for each nap, this long after you tap Start. You’re woken by then,
+          Sets “Wake me by” for each nap, this long after you tap Start. You&apos;re woken by then,
           asleep or not.
         </Text>
         <RowGroup role="radiogroup" aria-label="Default cutoff">

@@ -10,7 +10,7 @@ import { ExportSheet } from './export-sheet';
 
 export function DataSection(): ReactElement {
   const tagCount = useTags().data?.length;
-  const { state, startExport, dismissFailure } = useExport();
+  const { state, startExport, dismiss } = useExport();
   return (
     <Section title="Your data">
       <RowGroup>
@@ -23,7 +23,7 @@ export function DataSection(): ReactElement {
         <ListRow
           icon="share"
           title="Export backup"
-          subtitle="Everything, to keep safe or move to a new phone"
+          subtitle="Everything, in one file you can restore"
           onPress={() => startExport('backup')}
         />
         <ListRow
@@ -35,11 +35,11 @@ export function DataSection(): ReactElement {
         <ListRow
           icon="file-down"
           title="Import"
-          subtitle="A backup, or another app’s history"
+          subtitle="A backup, or another app's history"
           onPress={() => router.navigate('/settings/import')}
         />
       </RowGroup>
-      <ExportSheet state={state} onRetry={startExport} onDismissFailure={dismissFailure} />
+      <ExportSheet state={state} onRetry={startExport} onDismiss={dismiss} />
     </Section>
   );
 }

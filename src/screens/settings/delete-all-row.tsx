@@ -28,8 +28,8 @@ export function DeleteAllRow(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all data?"
-        message="This erases every session, tag, alarm and setting from this phone, and your alarms won’t ring. It can’t be undone, so export a backup first if you might want them back."
-        confirmLabel="Delete everything"
+        message="Every session, tag, alarm and setting is erased from this phone. Only a backup that you exported can bring them back."
+        confirmLabel="Delete all"
         isLoading={isSaving}
         onConfirm={() => deleteAllData()}
         onCancel={() => setIsConfirming(false)}

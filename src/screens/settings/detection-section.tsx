@@ -10,29 +10,19 @@ import { Text } from '../../components/text';
 import { SENSITIVITIES, type Sensitivity } from '../../domain/detection/epoch';
 import { useSettings, useUpdateSettings } from '../../hooks/use-settings';
 import { colors, spacing } from '../../theme';
+import { SENSITIVITY_LABELS } from '../shared/sensitivity-labels';
 import { CutoffRow } from './cutoff-row';
 
-const SENSITIVITY_TEXTS: Record<Sensitivity, { label: string; explanation: string }> = {
-  low: {
-    label: 'Low',
-    explanation:
-      'Ignores small movements. Try it in a shared or springy bed, or if your countdown starts late.',
-  },
-  normal: {
-    label: 'Normal',
-    explanation:
-      'Right for most beds. Go lower if your countdown starts late, higher if it starts while you’re awake.',
-  },
-  high: {
-    label: 'High',
-    explanation:
-      'Notices the smallest movements. Try it on firm foam, or if your countdown starts while you’re awake.',
-  },
+const SENSITIVITY_EXPLANATIONS: Record<Sensitivity, string> = {
+  low: 'Ignores small movements. Try it in a shared or springy bed, or if your countdown starts late.',
+  normal:
+    "Right for most beds. Go lower if your countdown starts late, higher if it starts while you're awake.",
+  high: "Notices the smallest movements. Try it on firm foam, or if your countdown starts while you're awake.",
 };
 
 const SENSITIVITY_OPTIONS = SENSITIVITIES.map((value) => ({
   value,
-  label: SENSITIVITY_TEXTS[value].label,
+  label: SENSITIVITY_LABELS[value],
 }));
 
 export function DetectionSection(): ReactElement {
@@ -51,7 +41,7 @@ export function DetectionSection(): ReactElement {
             style={styles.control}
           />
           <Text variant="secondary" color="secondary">
-            {SENSITIVITY_TEXTS[sensitivity].explanation}
+            {SENSITIVITY_EXPLANATIONS[sensitivity]}
           </Text>
         </View>
         <ListRow

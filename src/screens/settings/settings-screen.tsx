@@ -21,8 +21,8 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           <ListRow
             icon="shield-check"
-            title="Privacy and how it works"
-            subtitle="No account, no cloud, no tracking"
+            title="Privacy and detection"
+            subtitle="What's kept, and how it works"
             onPress={() => router.navigate('/settings/about')}
           />
           <DeleteAllRow />
