@@ -29,6 +29,10 @@ describe('getCircadianHint', () => {
     expect(getCircadianHint(0, buildNights('18:30', '19:30')).startMinuteOfDay).toBe(60);
   });
 
+  test('the window starts on a multiple of 5 min', () => {
+    expect(getCircadianHint(0, buildNights('06:53')).startMinuteOfDay).toBe(12 * 60 + 55);
+  });
+
   test('sleeping in at the weekend does not count as scattered', () => {
     const nights = buildNights('10:00', '10:00', '06:30', '06:30', '06:30', '06:30', '06:30');
 

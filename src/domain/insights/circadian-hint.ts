@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { HOUR_MS, type Instant } from '../time/units';
 import type { InsightSession } from './insight-session';
-import { findTypicalMinuteOfDay, getMinuteOfDay, wrapMinuteOfDay } from './wall-clock';
+import { findTypicalMinuteOfDay, getMinuteOfDay, roundMinuteOfDay } from './wall-clock';
 
 /** The hint is shown while there are fewer rated naps than this. */
 export const HINT_RATED_NAP_LIMIT = 5;
@@ -41,7 +41,7 @@ export function getCircadianHint(
   const typicalWakeTime = findTypicalMinuteOfDay(wakeTimes);
   return {
     basis: typicalWakeTime === null ? 'latestWakeTime' : 'typicalWakeTime',
-    startMinuteOfDay: wrapMinuteOfDay((typicalWakeTime ?? latestWakeTime) + WAKE_TO_WINDOW_MIN),
+    startMinuteOfDay: roundMinuteOfDay((typicalWakeTime ?? latestWakeTime) + WAKE_TO_WINDOW_MIN),
   };
 }
 

@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { EmptyState } from '../../components/empty-state';
 import { ErrorState } from '../../components/error-state';
 import { LoadingState } from '../../components/loading-state';
 import { Text } from '../../components/text';
@@ -13,7 +15,6 @@ import { BestNapCard } from './cards/best-nap-card';
 import { NapsAfterShortNightCard, NightsAfterNapCard } from './cards/night-nap-cards';
 import { ScheduleCard } from './cards/schedule-card';
 import { TagPairsCard } from './cards/tag-pairs-card';
-import { WelcomeCard } from './cards/welcome-card';
 import { TypeInsights } from './type-insights';
 
 export function Overview(): ReactElement {
@@ -30,8 +31,14 @@ function OverviewContent(): ReactElement {
   if (!report) return <LoadingState />;
   return (
     <>
+      {report.sessionCount === 0 && (
+        <EmptyState
+          title="Learn how you sleep best"
+          message="The cards below fill in as you track and rate naps and nights."
+          action={{ label: 'Start a nap', onPress: () => router.navigate('/') }}
+        />
+      )}
       <CircadianHintCard />
-      {report.sessionCount === 0 && <WelcomeCard />}
       <BestNapCard durations={report.napDurations} />
       <TypeInsights report={report} />
       <ScheduleCard schedule={report.sleepSchedule} nightCount={report.night.sessionCount} />

@@ -14,13 +14,13 @@ import { useTimeFormat } from '../../hooks/use-time-format';
 const REASONS: Record<CircadianHint['basis'], string> = {
   default: 'when energy often dips',
   typicalWakeTime: '6–8 h after you wake',
-  latestWakeTime: 'based on when you last woke',
+  latestWakeTime: 'from your last wake time',
 };
 
 const OPENINGS: Record<NapWindow['timing'], string> = {
-  now: 'Now is good:',
+  now: 'Now:',
   today: 'Try',
-  tomorrow: 'Tomorrow, try',
+  tomorrow: 'Tomorrow:',
 };
 
 /** Suggests when to nap. Renders nothing once the user has rated 5 naps. */

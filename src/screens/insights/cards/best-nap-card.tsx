@@ -8,7 +8,8 @@ import { computeSum } from '../../../domain/insights/statistics';
 import { formatCount } from '../../../domain/time/format-duration';
 import { spacing } from '../../../theme';
 import { DurationChart } from '../charts/duration-chart';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 const TITLE = 'Your best nap';
 /** Above this count, the durations with too few naps are left off the chart. */
@@ -18,12 +19,13 @@ export function BestNapCard({ durations }: { durations: NapDurations }): ReactEl
   const { buckets, bestBucket, excludedNapCount } = durations;
   const exclusionNote =
     excludedNapCount > 0
-      ? ` ${formatCount(excludedNapCount, 'nap')} left out for running well short of the planned time.`
+      ? ` ${formatCount(excludedNapCount, 'nap')} left out: cut short or no sleep.`
       : '';
 
   if (!bestBucket) {
     return (
       <PendingCard
+        icon="star"
         title={TITLE}
         sessionCount={Math.max(0, ...buckets.map((bucket) => bucket.napCount))}
         requirement={`Rate 3 naps of the same length.${exclusionNote}`}
@@ -35,21 +37,18 @@ export function BestNapCard({ durations }: { durations: NapDurations }): ReactEl
   const eligibleBuckets = buckets.filter(hasEnoughNaps);
   const shownBuckets = buckets.length > MAX_BUCKET_COUNT ? eligibleBuckets : buckets;
   const napCount = computeSum(shownBuckets.map((bucket) => bucket.napCount));
-  const thresholdNote = shownBuckets.every(hasEnoughNaps) ? '' : ' A length needs 3 to count.';
+  const thresholdNote = shownBuckets.every(hasEnoughNaps)
+    ? ''
+    : ' Faint bars need 3 naps to count.';
+  const duration = `${bestBucket.plannedSleepMin} min`;
+  const verdict = eligibleBuckets.length > 1 ? 'you rate it highest' : 'so far';
   return (
     <InsightCard
       title={TITLE}
       finding={
-        <View style={styles.finding}>
-          <Numeral
-            text={`${bestBucket.plannedSleepMin} min`}
-            size={42}
-            color="nap"
-            unitColor="nap"
-          />
-          <Text color="secondary">
-            {eligibleBuckets.length > 1 ? 'you rate it highest' : 'so far; try another length'}
-          </Text>
+        <View accessible aria-label={`${duration}, ${verdict}`} style={styles.finding}>
+          <Numeral text={duration} size={42} color="nap" unitColor="nap" />
+          <Text color="secondary">{verdict}</Text>
         </View>
       }
       footnote={`Mood out of 5, from ${formatCount(napCount, 'rated nap')}.${thresholdNote}${exclusionNote}`}

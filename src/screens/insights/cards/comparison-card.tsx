@@ -10,7 +10,8 @@ import { Bar } from '../charts/bar';
 import { BarRow } from '../charts/bar-row';
 import { describeComparisons, type MetricComparison } from '../findings';
 import { formatMetric, getMetricLabel } from '../format-metric';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 const COLUMN_WIDTHS = { label: 84, value: 52 };
 /** A bar's full length. Latency has no upper bound, so its longer bar is full. */
@@ -45,6 +46,7 @@ export function ComparisonCard({
     const counts = comparisons.map(({ comparison }) => getSmallerSessionCount(comparison));
     return (
       <PendingCard
+        icon={type === 'nap' ? 'sun' : 'moon'}
         title={title}
         sessionCount={Math.max(...counts)}
         requirement={requirement}

@@ -2,10 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '../../../components/card';
-import { ProgressBar } from '../../../components/progress-bar';
 import { Text } from '../../../components/text';
-import { MIN_SESSION_COUNT } from '../../../domain/insights/statistics';
-import { type Accent, colors, radii, spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 
 interface InsightCardProps {
   title: string;
@@ -48,42 +46,6 @@ export function InsightCard({
         {footnote}
       </Text>
     </Card>
-  );
-}
-
-interface PendingCardProps {
-  title: string;
-  /** How many of the 3 required sessions exist. */
-  sessionCount: number;
-  /** What the user does to fill the card. */
-  requirement: string;
-  accent: Accent;
-  style?: StyleProp<ViewStyle>;
-}
-
-/** Takes the place of an `InsightCard` that has too few sessions. */
-export function PendingCard({
-  title,
-  sessionCount,
-  requirement,
-  accent,
-  style,
-}: PendingCardProps): ReactElement {
-  const progressText = `${sessionCount} of ${MIN_SESSION_COUNT}`;
-  return (
-    <InsightCard
-      title={title}
-      finding="Need more data"
-      footnote={`${progressText} · ${requirement}`}
-      style={style}
-    >
-      <ProgressBar
-        label={`${title}: ${progressText} sessions`}
-        progress={sessionCount / MIN_SESSION_COUNT}
-        segmentCount={MIN_SESSION_COUNT}
-        color={accent}
-      />
-    </InsightCard>
   );
 }
 

@@ -7,7 +7,8 @@ import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
 import { formatDuration } from '../../../domain/time/format-duration';
 import { type TimeFormat, useTimeFormat } from '../../../hooks/use-time-format';
 import { ScheduleChart } from '../charts/schedule-chart';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 interface ScheduleCardProps {
   schedule: SleepSchedule | null;
@@ -19,6 +20,7 @@ export function ScheduleCard({ schedule, nightCount }: ScheduleCardProps): React
   if (!schedule) {
     return (
       <PendingCard
+        icon="moon"
         title={`Your last ${RECENT_NIGHT_COUNT} nights`}
         sessionCount={nightCount}
         requirement="Track 3 nights to see when you sleep."
@@ -39,7 +41,7 @@ export function ScheduleCard({ schedule, nightCount }: ScheduleCardProps): React
           </Text>
         </>
       }
-      footnote={`Average of ${bars.length} nights, each dated by the day you got up.`}
+      footnote={`Average of ${bars.length} nights. The dim start is time to fall asleep.`}
     >
       <ScheduleChart schedule={schedule} />
     </InsightCard>

@@ -11,7 +11,8 @@ import { Bar } from '../charts/bar';
 import { BarRow } from '../charts/bar-row';
 import { describeTagEffect } from '../findings';
 import { formatDifference, roundMetric } from '../format-metric';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 const COLLAPSED_TAG_COUNT = 5;
 const COLUMN_WIDTHS = { label: 100, value: 44 };
@@ -33,6 +34,7 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
   if (!strongestEffect) {
     return (
       <PendingCard
+        icon="tag"
         title={title}
         sessionCount={impact.comparableSessionCount}
         requirement={`Log 3 ${type}s with the same tag, and 3 without.`}
@@ -52,16 +54,21 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
     <InsightCard
       title={title}
       finding={
-        <View accessible style={styles.finding}>
-          <Text variant="heading" color={type} numberOfLines={1} style={styles.findingText}>
-            {tagNamesById[strongestEffect.tagId]}
+        <>
+          <View accessible style={styles.finding}>
+            <Text variant="heading" color={type} numberOfLines={1} style={styles.findingText}>
+              {tagNamesById[strongestEffect.tagId]}
+            </Text>
+            <Text variant="heading" style={styles.findingText}>
+              {describeTagEffect(metric, getDifference(strongestEffect))}
+            </Text>
+          </View>
+          <Text variant="caption" color="secondary">
+            {legend}, against {type}s without the tag
           </Text>
-          <Text variant="heading" style={styles.findingText}>
-            {describeTagEffect(metric, getDifference(strongestEffect))}
-          </Text>
-        </View>
+        </>
       }
-      footnote={`${legend}, against ${type}s without the tag. From ${formatCount(impact.sessionCount, type)}.`}
+      footnote={`From ${formatCount(impact.sessionCount, type)}.`}
     >
       {shownEffects.map((effect) => (
         <EffectRow

@@ -11,7 +11,8 @@ import { formatCount } from '../../../domain/time/format-duration';
 import { spacing } from '../../../theme';
 import { useHasLargeText } from '../charts/use-has-large-text';
 import { describeOccurrences } from '../findings';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 const TITLE = 'Tag pairs';
 
@@ -29,6 +30,7 @@ export function TagPairsCard({
   if (sessionCount < MIN_SESSION_COUNT) {
     return (
       <PendingCard
+        icon="tag"
         title={TITLE}
         sessionCount={sessionCount}
         requirement="Tag your sessions to see what goes together."
@@ -64,7 +66,6 @@ interface PairListProps {
 }
 
 function PairList({ title, pairs, tagNamesById }: PairListProps): ReactElement {
-  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.list}>
       <Text role="heading" variant="heading">
@@ -75,35 +76,54 @@ function PairList({ title, pairs, tagNamesById }: PairListProps): ReactElement {
           No pair stands out yet.
         </Text>
       )}
-      {pairs.map(({ tagIds, lift, cooccurrenceCount }) => {
-        const [firstName = '', secondName = ''] = tagIds.map((tagId) => tagNamesById[tagId]);
-        const occurrences = describeOccurrences(cooccurrenceCount);
-        const liftText = lift.toFixed(1);
-        return (
-          <View
-            key={tagIds.join()}
-            accessible
-            aria-label={`${title}: ${firstName} and ${secondName}, ${occurrences}, ${liftText} times as often as by chance`}
-            style={!hasLargeText && styles.row}
-          >
-            <View style={[styles.chips, hasLargeText ? styles.wrap : styles.fill]}>
-              <Chip label={firstName} maxWidth="100%" />
-              <Text variant="secondary" color="tertiary">
-                +
-              </Text>
-              <Chip label={secondName} maxWidth="100%" />
-            </View>
-            <View style={hasLargeText && styles.row}>
-              <Text variant="secondary" align="right" isTabular>
-                {liftText}×
-              </Text>
-              <Text variant="caption" color="tertiary" align="right" isTabular>
-                {occurrences}
-              </Text>
-            </View>
-          </View>
-        );
-      })}
+      {pairs.map((pair) => (
+        <PairRow
+          key={pair.tagIds.join()}
+          listTitle={title}
+          pair={pair}
+          tagNamesById={tagNamesById}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface PairRowProps {
+  listTitle: string;
+  pair: TagPair;
+  tagNamesById: Record<string, string>;
+}
+
+function PairRow({ listTitle, pair, tagNamesById }: PairRowProps): ReactElement {
+  const isStacked = useHasLargeText();
+  const [shorterName = '', longerName = ''] = pair.tagIds
+    .map((tagId) => tagNamesById[tagId] ?? '')
+    .sort((first, second) => first.length - second.length);
+  const occurrences = describeOccurrences(pair.cooccurrenceCount);
+  const lift = Number(pair.lift.toFixed(1));
+  return (
+    <View
+      accessible
+      aria-label={`${listTitle}: ${shorterName} and ${longerName}, ${occurrences}, ${lift} times as often as by chance`}
+      style={isStacked ? styles.stackedRow : styles.row}
+    >
+      <View style={[styles.chips, isStacked ? styles.wrap : styles.fill]}>
+        <View style={isStacked ? styles.stackedChip : styles.shorterChip}>
+          <Chip label={shorterName} maxWidth="100%" />
+        </View>
+        <Text variant="secondary" color="tertiary">
+          +
+        </Text>
+        <Chip label={longerName} maxWidth="100%" />
+      </View>
+      <View style={isStacked && styles.row}>
+        <Text variant="secondary" align="right" isTabular>
+          {lift}×
+        </Text>
+        <Text variant="caption" color="tertiary" align="right" isTabular>
+          {occurrences}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -112,6 +132,10 @@ const styles = StyleSheet.create({
   list: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   chips: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  // Only the longer name shrinks, unless both are long.
+  shorterChip: { maxWidth: '46%' },
+  stackedChip: { maxWidth: '88%' },
+  stackedRow: { paddingBottom: spacing.sm },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
 });

@@ -9,7 +9,8 @@ import { formatCount } from '../../../domain/time/format-duration';
 import { TrendLine } from '../charts/trend-line';
 import { describeChange, describeTrendLine } from '../findings';
 import { formatMetric, getMetricLabel } from '../format-metric';
-import { InsightCard, PendingCard } from './insight-card';
+import { InsightCard } from './insight-card';
+import { PendingCard } from './pending-card';
 
 /** At a font scale of 1. Two cards share a row where both fit. */
 const MIN_WIDTH = 160;
@@ -32,7 +33,7 @@ export function TrendCard({ metric, trend, type, dayCount }: TrendCardProps): Re
       <PendingCard
         title={title}
         sessionCount={sessionCount}
-        requirement={`Track 3 ${type}s within ${dayCount} days.`}
+        requirement={`Measure 3 ${type}s within ${dayCount} days.`}
         accent={type}
         style={style}
       />

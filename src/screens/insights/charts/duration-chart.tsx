@@ -12,7 +12,9 @@ import { Bar } from './bar';
 import { BarRow } from './bar-row';
 
 const MAX_COLUMN_HEIGHT = 100;
-const MIN_COLUMN_WIDTH = 38;
+const MIN_COLUMN_COUNT = 4;
+/** The mean width of a caption's character, at a font scale of 1. */
+const CHARACTER_WIDTH = 6.4;
 const HORIZONTAL_INSETS = 2 * (SCREEN_MARGIN + spacing.lg);
 const ROW_COLUMN_WIDTHS = { label: 64, value: 28 };
 
@@ -26,11 +28,13 @@ interface BucketProps {
   isBest: boolean;
 }
 
-/** Mean mood by nap duration: columns where they fit, and otherwise rows. */
+/** Mean mood by nap duration: columns where they fill the width and fit, and otherwise rows. */
 export function DurationChart({ buckets, bestBucket }: DurationChartProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const captionLength = Math.max(...buckets.flatMap(listCaptions).map(({ length }) => length));
+  const columnWidth = captionLength * CHARACTER_WIDTH * fontScale + spacing.xs;
   const hasColumns =
-    buckets.length * (MIN_COLUMN_WIDTH * fontScale + spacing.xs) <= width - HORIZONTAL_INSETS;
+    buckets.length >= MIN_COLUMN_COUNT && buckets.length * columnWidth <= width - HORIZONTAL_INSETS;
   const Bucket = hasColumns ? BucketColumn : BucketRow;
   return (
     <View
@@ -51,6 +55,7 @@ export function DurationChart({ buckets, bestBucket }: DurationChartProps): Reac
 }
 
 function BucketColumn({ bucket, isBest }: BucketProps): ReactElement {
+  const [duration, count] = listCaptions(bucket);
   const height = (MAX_COLUMN_HEIGHT * bucket.meanMood) / MOODS.length;
   return (
     <View style={styles.column}>
@@ -61,21 +66,22 @@ function BucketColumn({ bucket, isBest }: BucketProps): ReactElement {
         <Rect width="100%" height={height} rx={10} fill={getFill({ bucket, isBest })} />
       </Svg>
       <Text variant="caption" numberOfLines={1} isTabular>
-        {bucket.plannedSleepMin} min
+        {duration}
       </Text>
       <Text variant="caption" color="tertiary" align="center" isTabular>
-        {formatCount(bucket.napCount, 'nap')}
+        {count}
       </Text>
     </View>
   );
 }
 
 function BucketRow({ bucket, isBest }: BucketProps): ReactElement {
+  const [duration, count] = listCaptions(bucket);
   const end = bucket.meanMood / MOODS.length;
   return (
     <BarRow
-      label={`${bucket.plannedSleepMin} min`}
-      labelCaption={formatCount(bucket.napCount, 'nap')}
+      label={duration}
+      labelCaption={count}
       value={formatMetric('mood', bucket.meanMood)}
       valueColor={isBest ? 'nap' : 'secondary'}
       columnWidths={ROW_COLUMN_WIDTHS}
@@ -85,23 +91,27 @@ function BucketRow({ bucket, isBest }: BucketProps): ReactElement {
   );
 }
 
-function getFill({ bucket, isBest }: BucketProps): string {
-  if (isBest) return colors.nap;
-  return hasEnoughNaps(bucket) ? colors.outline : getTint('outline', 0.35);
+function listCaptions({ plannedSleepMin, napCount }: DurationBucket): [string, string] {
+  return [`${plannedSleepMin} min`, formatCount(napCount, 'nap')];
 }
 
-function describeBucket({ plannedSleepMin, meanMood, napCount }: DurationBucket): string {
-  return `${plannedSleepMin} min: ${formatMetric('mood', meanMood)} from ${formatCount(napCount, 'nap')}.`;
+function getFill({ bucket, isBest }: BucketProps): string {
+  if (isBest) return colors.nap;
+  return hasEnoughNaps(bucket) ? colors.outline : getTint('outline', 0.45);
+}
+
+function describeBucket(bucket: DurationBucket): string {
+  const [duration, count] = listCaptions(bucket);
+  return `${duration}: ${formatMetric('mood', bucket.meanMood)} from ${count}.`;
 }
 
 const styles = StyleSheet.create({
   columns: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'center',
     gap: spacing.xs,
   },
   rows: { gap: spacing.sm },
-  column: { flex: 1, maxWidth: 72, alignItems: 'center' },
+  column: { flex: 1, alignItems: 'center' },
   columnBar: { marginTop: 2, marginBottom: 6 },
 });

@@ -14,7 +14,7 @@ import { colors, COMPACT_FONT_SCALE, getTint, spacing } from '../../../theme';
 import { Bar } from './bar';
 import { BarAxis, BarRow } from './bar-row';
 
-const COLUMN_WIDTHS = { label: 48, value: 74 };
+const COLUMN_WIDTHS = { label: 52, value: 76 };
 const TICK_LABEL_WIDTH = 60;
 
 /** One bar a night, from bedtime to wake time. The part before sleep onset is dim. */

@@ -80,6 +80,6 @@ export function TrendLine({ dailyMeans, dayCount, accent, summary }: TrendLinePr
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs, marginTop: 'auto' },
-  plot: { height: HEIGHT },
+  plot: { height: HEIGHT, borderBottomWidth: 1, borderColor: colors.raised },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Card } from '../../../components/card';
+import { Icon, type IconName } from '../../../components/icon';
+import { ProgressBar } from '../../../components/progress-bar';
+import { Text } from '../../../components/text';
+import { MIN_SESSION_COUNT } from '../../../domain/insights/statistics';
+import { type Accent, spacing } from '../../../theme';
+
+interface PendingCardProps {
+  title: string;
+  icon?: IconName;
+  /** How many of the 3 required sessions exist. */
+  sessionCount: number;
+  /** What the user does to fill the card. */
+  requirement: string;
+  accent: Accent;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Replaces an `InsightCard` that has too few sessions. */
+export function PendingCard({
+  title,
+  icon,
+  sessionCount,
+  requirement,
+  accent,
+  style,
+}: PendingCardProps): ReactElement {
+  const progressText = `${sessionCount} of ${MIN_SESSION_COUNT}`;
+  return (
+    <Card style={style}>
+      <View style={styles.header}>
+        <Text role="heading" variant="label" style={styles.title}>
+          {title}
+        </Text>
+        {icon && <Icon name={icon} size={20} color={accent} />}
+      </View>
+      <ProgressBar
+        label={`${title}: ${progressText} sessions`}
+        progress={sessionCount / MIN_SESSION_COUNT}
+        segmentCount={MIN_SESSION_COUNT}
+        color={accent}
+      />
+      <View style={styles.status}>
+        <Text variant="secondary" color="secondary">
+          Need more data
+        </Text>
+        <Text variant="caption" color="tertiary">
+          {progressText}. {requirement}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  status: { gap: 2 },
+});
