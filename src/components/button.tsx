@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorName, colors, MIN_TOUCH_SIZE, radii, spacing, type TextVariant } from '../theme';
+import {
+  type ColorName,
+  colors,
+  MIN_TOUCH_SIZE,
+  PINNED_FONT_SCALE,
+  radii,
+  spacing,
+  type TextVariant,
+} from '../theme';
 import type { HapticFeedback } from './haptics-context';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -74,7 +82,8 @@ export function Button({
         variant={size === 'small' && variant !== 'text' ? 'label' : text}
         color={color}
         align="center"
-        style={styles.label}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}
       </Text>
@@ -94,4 +103,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   label: { flexShrink: 1 },
+  largeLabel: { fontSize: 22, lineHeight: 28 },
 });

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { type Accent, colors, getTint, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const DEFAULT_MAX_WIDTH = 144;
 
 interface ChipProps {
   label: string;
@@ -18,6 +20,7 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** A longer label is ellipsized. */
   maxWidth?: number | '100%';
+  maxFontScale?: number;
 }
 
 export function Chip({
@@ -28,19 +31,28 @@ export function Chip({
   accent = 'nap',
   icon,
   accessibilityLabel = label,
-  maxWidth = 180,
+  maxWidth,
+  maxFontScale,
 }: ChipProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const targetStyle = [styles.target, { maxWidth: maxWidth ?? DEFAULT_MAX_WIDTH * fontScale }];
   const color = isSelected ? accent : 'secondary';
   const selectedStyle = { borderColor: colors[accent], backgroundColor: getTint(accent) };
   const pill = (
     <View style={[styles.pill, isSelected && selectedStyle]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="secondary" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="secondary"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
   );
-  if (!onPress) return <View style={[styles.target, { maxWidth }]}>{pill}</View>;
+  if (!onPress) return <View style={targetStyle}>{pill}</View>;
   return (
     <Touchable
       role={role}
@@ -48,7 +60,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       haptic="selection"
       onPress={onPress}
-      style={[styles.target, { maxWidth }]}
+      style={targetStyle}
     >
       {pill}
     </Touchable>

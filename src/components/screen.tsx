@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useId } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors, SCREEN_MARGIN, spacing } from '../theme';
 
@@ -50,9 +51,32 @@ export function Screen({
         ) : (
           <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View>
+            <ContentFade />
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+/** Softens the edge at which content scrolls behind the footer. */
+function ContentFade(): ReactElement {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
   );
 }
 
@@ -62,9 +86,16 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm, gap: spacing.md },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: spacing.md },
   scrollContent: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    width: '100%',
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
     gap: spacing.sm,
   },

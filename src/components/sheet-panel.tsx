@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, COMPACT_FONT_SCALE, MOTION_MS, radii, SCREEN_MARGIN, spacing } from '../theme';
+import { colors, MOTION_MS, PINNED_FONT_SCALE, radii, SCREEN_MARGIN, spacing } from '../theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -55,7 +55,7 @@ export function SheetPanel({
             role="heading"
             variant="subtitle"
             color={isDim ? 'sessionPrimary' : 'primary'}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
             numberOfLines={4}
             style={styles.title}
           >

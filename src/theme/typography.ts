@@ -24,3 +24,6 @@ export type TextVariant = keyof typeof textVariants;
 
 /** The font scale limit of text that is large already, or that sits in a bar of fixed height. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** The font scale limit of buttons and sheet titles, which must leave room for the content. */
+export const PINNED_FONT_SCALE = 1.6;

@@ -6,7 +6,7 @@ import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { PRESET_DURATIONS_MIN } from '../../domain/sessions/session-setup';
 import { useBestNapDuration } from '../../hooks/use-best-nap-duration';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { colors, MIN_TOUCH_SIZE, PINNED_FONT_SCALE, radii, spacing } from '../../theme';
 import { CustomDurationSheet } from './custom-duration-sheet';
 
 const COLUMN_COUNT = 5;
@@ -92,7 +92,7 @@ function DurationChip({
         <Text
           variant={isWide ? 'label' : 'heading'}
           color={isSelected ? 'onAccent' : unselectedColor}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           isTabular
         >
           {text}

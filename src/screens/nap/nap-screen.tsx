@@ -44,11 +44,27 @@ export function NapScreen(): ReactElement {
   return (
     <Screen
       hasTabBar
-      header={<TabHeader title="Nap" action={!isSensorMissing && <Chip label="Plain timer" icon="timer" isSelected={isPlainTimer} maxFontScale={COMPACT_FONT_SCALE} onPress={() => change({ isPlainTimer: !isPlainTimer })} />} />}
+      header={
+        <TabHeader
+          title="Nap"
+          action={
+            !isSensorMissing && (
+              <Chip
+                label="Plain timer"
+                icon="timer"
+                isSelected={isPlainTimer}
+                maxFontScale={COMPACT_FONT_SCALE}
+                onPress={() => change({ isPlainTimer: !isPlainTimer })}
+              />
+            )
+          }
+        />
+      }
       footer={
         <StartFooter
           sessionType="nap"
           summary={describeAlarm()}
+          usesSensor={!isPlainTimer}
           isValid={!deadlineError}
           createSetup={createSetup}
         />

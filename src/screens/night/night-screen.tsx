@@ -61,7 +61,8 @@ export function NightScreen(): ReactElement {
               : describeLatestAlarm(wakeTargetAt, formatTime)
           }
           hasAlarm={hasAlarm}
-isValid={!deadlineError}
+          usesSensor={!isSensorMissing}
+          isValid={!deadlineError}
           createSetup={() => getSetupAt(refreshNow())}
         />
       }

@@ -25,7 +25,7 @@ export function RingingScreen(): ReactElement | null {
   const { ringing } = useServices();
   const ring = useRuntimeState((state) => state.ring);
   const now = useNow();
-  const { formatTime } = useTimeFormat();
+  const { formatTime, uses24HourClock } = useTimeFormat();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const description = ring && describeRing(ring);
@@ -54,7 +54,7 @@ export function RingingScreen(): ReactElement | null {
           </Text>
           <Numeral
             text={formatTime(now)}
-            size={Math.min(MAX_CLOCK_SIZE, Math.round(width * 0.25))}
+            size={Math.min(MAX_CLOCK_SIZE, Math.round(width * (uses24HourClock ? 0.27 : 0.21)))}
             unitColor="primary"
             numberOfLines={1}
           />
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SCREEN_MARGIN },
   topSpace: { flexGrow: 1, minHeight: spacing.sm },
   bottomSpace: { flexGrow: 2 },
-  actions: { padding: SCREEN_MARGIN, paddingTop: spacing.xxl, gap: spacing.md },
+  actions: { padding: SCREEN_MARGIN, gap: spacing.md },
 });

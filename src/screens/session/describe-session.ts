@@ -1,5 +1,5 @@
 import type { Session } from '../../domain/sessions/session';
-import { getLatestAlarmAt, SNOOZE_MS } from '../../domain/sessions/session-alarm';
+import { SNOOZE_MS } from '../../domain/sessions/session-alarm';
 import {
   getCountdownEndAt,
   getSessionPhase,
@@ -48,7 +48,7 @@ export function describeReadout(
     return { value: formatStopwatch(countdownEndAt - now), caption };
   }
   if (wakeTargetAt !== null) {
-    const caption = `wake time · in ${formatTimeUntil(wakeTargetAt, now)}`;
+    const caption = `alarm in ${formatTimeUntil(wakeTargetAt, now)}`;
     return { value: formatTime(wakeTargetAt), caption };
   }
   return { value: formatStopwatch(now - startedAt), caption: 'since you lay down' };
@@ -60,11 +60,6 @@ export function getRemainingFraction(session: Session, now: Instant): number {
   if (alarmAt === null) return 1;
   const totalMs = state === 'snoozed' ? SNOOZE_MS : alarmAt - (onsetAt ?? startedAt);
   return Math.min(1, Math.max(0, (alarmAt - now) / totalMs));
-}
-
-/** The latest time at which the alarm can still ring. */
-export function getSessionLatestAlarmAt(session: Session): Instant | null {
-  return session.state === 'snoozed' ? session.alarmAt : getLatestAlarmAt(session);
 }
 
 export function formatElapsedTime(fromAt: Instant, now: Instant): string {

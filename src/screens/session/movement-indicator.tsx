@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,7 +18,7 @@ const MAX_MOVEMENT_G = 0.5;
 const RECENT_BAR_COUNT = 6;
 
 /** The last seconds of movement. It is the only component that renders as samples arrive. */
-export function MovementIndicator(): ReactElement {
+export const MovementIndicator = memo(function MovementIndicator(): ReactElement {
   const { session } = useServices();
   const [levels, setLevels] = useState<number[]>(() => Array(BAR_COUNT).fill(0));
   useEffect(
@@ -46,7 +46,7 @@ export function MovementIndicator(): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 /** From 0 to 1. */
 function getLevel(movementG: number): number {

@@ -8,6 +8,7 @@ import { hasLongSleep } from '../../domain/sessions/session-phase';
 import { useRuntimeState } from '../../hooks/use-runtime-state';
 import { useServices } from '../../hooks/use-services';
 import { spacing } from '../../theme';
+import { LatestAlarmLine } from './latest-alarm-line';
 import { type SessionAction, SessionConfirmation } from './session-confirmation';
 import { SessionNotice } from './session-notice';
 import { SessionStatus } from './session-status';
@@ -36,23 +37,26 @@ export function SessionControls(): ReactElement | null {
         />
       }
       footer={
-        <View style={styles.actions}>
-          {isMonitoring(session) && (
+        <>
+          <LatestAlarmLine session={session} />
+          <View style={styles.actions}>
+            {isMonitoring(session) && (
+              <Button
+                label="I'm awake"
+                variant="session"
+                haptic="impact"
+                onPress={handleAwake}
+                style={styles.action}
+              />
+            )}
             <Button
-              label="I'm awake"
+              label={`End ${session.type}`}
               variant="session"
-              haptic="impact"
-              onPress={handleAwake}
+              onPress={() => setPendingAction('end')}
               style={styles.action}
             />
-          )}
-          <Button
-            label={`End ${session.type}`}
-            variant="session"
-            onPress={() => setPendingAction('end')}
-            style={styles.action}
-          />
-        </View>
+          </View>
+        </>
       }
     >
       <SessionNotice session={session} />

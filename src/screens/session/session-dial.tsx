@@ -16,6 +16,7 @@ import { describeReadout, getRemainingFraction } from './describe-session';
 
 const VIEW_BOX_SIZE = 290;
 const CIRCLE = { center: VIEW_BOX_SIZE / 2, radius: 138 };
+const COMPACT_SIZE = 240;
 const SEGMENT_GAP_TURNS = 0.016;
 /** The most characters that fit inside the ring at the full numeral size. */
 const SHORT_VALUE_LENGTH = 5;
@@ -60,10 +61,11 @@ export function SessionDial({ session, now, size }: SessionDialProps): ReactElem
         numberOfLines={1}
       />
       <Text
+        variant={size < COMPACT_SIZE ? 'secondary' : 'body'}
         color="sessionSecondary"
         align="center"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={{ maxWidth: size * 0.72 }}
+        style={{ maxWidth: size * 0.8 }}
       >
         {caption}
       </Text>
