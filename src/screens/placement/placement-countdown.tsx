@@ -5,6 +5,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { getArcPath } from '../../components/circle-geometry';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
 import {
   PLACEMENT_PHASE_NAMES,
   type PlacementPhase,
@@ -13,7 +14,6 @@ import {
 import { SECOND_MS } from '../../domain/time/units';
 import { useNow } from '../../hooks/use-now';
 import { colors, spacing } from '../../theme';
-import { useAnnouncement } from '../../components/use-announcement';
 
 const VIEW_BOX_SIZE = 260;
 const CIRCLE = { center: VIEW_BOX_SIZE / 2, radius: 126 };
@@ -89,7 +89,13 @@ function Segment({ index, progress }: { index: number; progress: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingBottom: spacing.xxl,
+  },
   texts: { gap: spacing.xs },
   ring: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BedIllustration } from '../../components/bed-illustration';
 import { Card } from '../../components/card';
@@ -7,24 +7,28 @@ import { ListRow } from '../../components/list-row';
 import { Text } from '../../components/text';
 import { PLACEMENT_TEST_MS } from '../../domain/placement/placement-schedule';
 import { SECOND_MS } from '../../domain/time/units';
+import { spacing } from '../../theme';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.22;
+const ILLUSTRATION_HEIGHT_SHARE = 0.23;
 
 export function PlacementIntro(): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <>
-      <BedIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} />
-      <Text role="heading" variant="subtitle" align="center">
-        Can your phone feel you move?
-      </Text>
-      <Text color="secondary" align="center">
-        It takes {PLACEMENT_TEST_MS / SECOND_MS} seconds, and you don’t need to look at the screen.
-      </Text>
+      <View style={styles.hero}>
+        <BedIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} />
+        <Text role="heading" variant="subtitle" align="center">
+          Can your phone feel you move?
+        </Text>
+        <Text color="secondary" align="center" style={styles.message}>
+          It takes {PLACEMENT_TEST_MS / SECOND_MS} seconds, and you don’t need to look at the
+          screen.
+        </Text>
+      </View>
       <Card isList>
         <ListRow
           icon="smartphone"
-          title="Put the phone down and lie still"
+          title="Put it down and lie still"
           subtitle="On the mattress, where it will be as you sleep"
         />
         <ListRow
@@ -37,3 +41,14 @@ export function PlacementIntro(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  message: { maxWidth: 300 },
+});

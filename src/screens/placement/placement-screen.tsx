@@ -11,10 +11,12 @@ import { PlacementIntro } from './placement-intro';
 import { ResultActions, ResultView } from './result-view';
 import { VerdictView } from './verdict-view';
 
+const TITLE = 'Test placement';
+
 export function PlacementScreen(): ReactElement {
   const isSensorMissing = useReadiness()?.isSensorAvailable === false;
   const { progress, startTest, cancelTest } = usePlacementTest();
-  const header = <BackHeader title="Test placement" />;
+  const header = <BackHeader title={TITLE} />;
 
   if (isSensorMissing) {
     return (
@@ -34,11 +36,9 @@ export function PlacementScreen(): ReactElement {
     );
   }
   if (progress.status === 'running') {
+    // No footer button, which a double tap on "Start test" or the bedding could press.
     return (
-      <Screen
-        header={header}
-        footer={<Button label="Cancel" variant="secondary" onPress={cancelTest} />}
-      >
+      <Screen header={<BackHeader title={TITLE} onBack={cancelTest} />}>
         <PlacementCountdown phase={progress.phase} />
       </Screen>
     );

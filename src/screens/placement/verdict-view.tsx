@@ -17,7 +17,7 @@ export function VerdictView({ icon, color, title, message }: Verdict): ReactElem
       <Text role="heading" variant="subtitle" align="center">
         {title}
       </Text>
-      <Text color="secondary" align="center">
+      <Text color="secondary" align="center" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -32,5 +32,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  message: { maxWidth: 320 },
   badge: { padding: spacing.xl, borderRadius: radii.full },
 });
