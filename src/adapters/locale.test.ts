@@ -2,7 +2,10 @@ import { getCalendars } from 'expo-localization';
 
 import { locale } from './locale';
 
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(),
+}));
 
 test.each([
   [

@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization';
+import { getCalendars, Weekday } from 'expo-localization';
 
 import type { Locale } from '../ports/locale';
 
@@ -7,8 +7,7 @@ export const locale: Locale = {
     const [{ uses24hourClock, firstWeekday }] = getCalendars();
     return {
       uses24HourClock: uses24hourClock ?? true,
-      // expo-localization numbers the weekdays from 1 for Sunday.
-      firstWeekday: (firstWeekday ?? 1) - 1,
+      firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
     };
   },
 };

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '../../components/icon';
@@ -19,7 +19,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.container}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       renderRightActions={() => (
         <Touchable
@@ -35,7 +35,8 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
         </Touchable>
       )}
     >
-      {children}
+      {/* The end of a swipe must not count as a press on `children`. */}
+      <View style={isOpen && styles.inert}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
@@ -43,6 +44,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
 const styles = StyleSheet.create({
   // Lets the card slide through the screen margin.
   container: { overflow: 'visible' },
+  inert: { pointerEvents: 'none' },
   button: {
     width: 84,
     alignItems: 'center',
