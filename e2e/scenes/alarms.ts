@@ -89,6 +89,10 @@ const ALARM_SCENES: Scene[] = [
     },
     async run(app, capture) {
       await capture();
+      // The preview's picker is inline. Android's is a dialog, which the form opens from a button.
+      await app.callServices((services) => {
+        Object.assign(services.dateTimePicker, { presentation: 'dialog' });
+      });
       await app.press(/^12:30/);
       await capture('edit');
     },
@@ -102,7 +106,6 @@ const ALARM_SCENES: Scene[] = [
       await app.press('07:00', 'switch');
       await capture('notice');
       await app.press('Continue with the app open');
-      await app.callControl('hideToast');
       await capture('warning');
     },
   },

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import {
   getFirstFireAt,
@@ -178,6 +178,15 @@ test('closing the form asks before discarding a typed label', async () => {
   await app.press('Keep editing');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');
+});
+
+test('the time is hidden while the keyboard is open, to keep the label visible', async () => {
+  const app = await openMoreOptions();
+
+  await app.perform(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+
+  expect(screen.queryByTestId('inline-picker')).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Time/ })).toBeNull();
 });
 
 test('the 31st alarm is refused before the picker opens', async () => {

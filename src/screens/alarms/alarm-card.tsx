@@ -24,6 +24,7 @@ interface AlarmCardProps {
 
 export function AlarmCard({ alarm, now, commands, onEdit }: AlarmCardProps): ReactElement {
   const { firstWeekday, formatTimeOfDay } = useTimeFormat();
+  const [isSwiped, setIsSwiped] = useState(false);
   // Holds the switch in its new position while the change is being saved.
   const [pendingIsEnabled, setPendingIsEnabled] = useState<boolean | null>(null);
   const isEnabled = pendingIsEnabled ?? alarm.isEnabled;
@@ -40,7 +41,11 @@ export function AlarmCard({ alarm, now, commands, onEdit }: AlarmCardProps): Rea
   }
 
   return (
-    <SwipeToDelete onDelete={() => commands.deleteAlarm(alarm)}>
+    <SwipeToDelete
+      isOpen={isSwiped}
+      onOpenChange={setIsSwiped}
+      onDelete={() => commands.deleteAlarm(alarm)}
+    >
       <View style={styles.card}>
         <View style={styles.mainRow}>
           <Touchable
@@ -48,7 +53,9 @@ export function AlarmCard({ alarm, now, commands, onEdit }: AlarmCardProps): Rea
             accessibilityHint="Edits the alarm"
             accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
             onAccessibilityAction={() => commands.deleteAlarm(alarm)}
-            onPress={onEdit}
+            onPress={() => {
+              if (!isSwiped) onEdit();
+            }}
             style={styles.editButton}
           >
             <Numeral text={time} size={52} color={primaryColor} unitColor={secondaryColor} />

@@ -14,6 +14,7 @@ import { SOUND_NAMES } from '../../domain/alarms/sounds';
 import { getLocalDate } from '../../domain/time/local-time';
 import { useNow } from '../../hooks/use-now';
 import { useSettings } from '../../hooks/use-settings';
+import { spacing } from '../../theme';
 import { SoundPicker } from '../shared/sound-picker';
 import { useDateTimePicker } from '../shared/use-date-time-picker';
 import { WeekdayPicker } from './weekday-picker';
@@ -68,11 +69,13 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
             />
           </View>
           {draft.date !== null && (
-            <IconButton
-              icon="x"
-              label="Clear date"
-              onPress={() => onChange({ ...draft, date: null })}
-            />
+            <View style={styles.clearButton}>
+              <IconButton
+                icon="x"
+                label="Clear date"
+                onPress={() => onChange({ ...draft, date: null })}
+              />
+            </View>
           )}
         </View>
         <ListRow
@@ -97,5 +100,7 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
 
 const styles = StyleSheet.create({
   dateRow: { flexDirection: 'row', alignItems: 'center' },
+  // Aligns the icon with the chevron of the row below.
+  clearButton: { marginRight: -spacing.md },
   dateButton: { flex: 1 },
 });

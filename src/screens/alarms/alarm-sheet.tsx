@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
@@ -8,6 +9,7 @@ import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import { useIsKeyboardVisible } from '../../components/use-is-keyboard-visible';
 import type { AlarmDraft } from '../../domain/alarms/alarm';
 import { getLabelError } from '../../domain/alarms/alarm-draft';
 import { getNextOccurrence } from '../../domain/alarms/next-occurrence';
@@ -15,6 +17,7 @@ import { formatTimeUntil } from '../../domain/time/format-duration';
 import { formatDay } from '../../domain/time/format-time';
 import { useNow } from '../../hooks/use-now';
 import { useSave } from '../../hooks/use-save';
+import { spacing } from '../../theme';
 import { PAST_DATE_MESSAGE } from './alarm-messages';
 import { AlarmOptions } from './alarm-options';
 import { AlarmTimeField } from './alarm-time-field';
@@ -35,6 +38,7 @@ export function AlarmSheet({
   onClose,
 }: AlarmSheetProps): ReactElement {
   const now = useNow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState(initialDraft);
   const [isExpanded, setIsExpanded] = useState(hasOptions(initialDraft));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -51,12 +55,25 @@ export function AlarmSheet({
           {formatDay(occurrenceAt, now)}, in {formatTimeUntil(occurrenceAt, now)}
         </Text>
       )}
-      <Button
-        label="Save"
-        isDisabled={occurrenceAt === null || getLabelError(draft) !== null}
-        isLoading={isSaving}
-        onPress={() => save(draft)}
-      />
+      <View style={styles.actions}>
+        {onDelete && (
+          <Button
+            label="Delete"
+            accessibilityLabel="Delete alarm"
+            variant="secondary"
+            color="negative"
+            onPress={onDelete}
+            style={styles.deleteButton}
+          />
+        )}
+        <Button
+          label="Save"
+          isDisabled={occurrenceAt === null || getLabelError(draft) !== null}
+          isLoading={isSaving}
+          onPress={() => save(draft)}
+          style={styles.saveButton}
+        />
+      </View>
     </>
   );
 
@@ -68,7 +85,10 @@ export function AlarmSheet({
         footer={footer}
         onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
       >
-        <AlarmTimeField time={draft} onChange={(time) => setDraft({ ...draft, ...time })} />
+        {/* Above the keyboard there is room for either the time or the label. */}
+        {!isKeyboardVisible && (
+          <AlarmTimeField time={draft} onChange={(time) => setDraft({ ...draft, ...time })} />
+        )}
         {isExpanded ? (
           <AlarmOptions draft={draft} onChange={setDraft} />
         ) : (
@@ -80,15 +100,6 @@ export function AlarmSheet({
               onPress={() => setIsExpanded(true)}
             />
           </Card>
-        )}
-        {onDelete && (
-          <Button
-            label="Delete alarm"
-            icon="trash-2"
-            variant="text"
-            color="negative"
-            onPress={onDelete}
-          />
         )}
         <SilentSwitchNote />
       </Sheet>
@@ -108,3 +119,9 @@ export function AlarmSheet({
 function hasOptions({ label, date, repeatDays, soundId }: AlarmDraft): boolean {
   return label !== null || date !== null || repeatDays.length > 0 || soundId !== null;
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.md },
+  deleteButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 4 },
+});

@@ -6,6 +6,9 @@ import { useServices } from '../../hooks/use-services';
 export function SilentSwitchNote(): ReactElement | null {
   if (useServices().platform !== 'ios') return null;
   return (
-    <Banner icon="bell-off" message="The silent switch mutes alarms while the app is closed." />
+    <Banner
+      icon="bell-off"
+      message="The silent switch mutes alarms while the app is closed or the phone is locked."
+    />
   );
 }

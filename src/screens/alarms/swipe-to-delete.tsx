@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '../../components/icon';
@@ -9,18 +9,25 @@ import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 
 interface SwipeToDeleteProps {
   children: ReactNode;
+  /** True from the start of a swipe until the row closes. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
   onDelete: () => unknown;
 }
 
 /** A swipe to the left reveals a Delete button beside `children`. */
-export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function SwipeToDelete({
+  children,
+  isOpen,
+  onOpenChange,
+  onDelete,
+}: SwipeToDeleteProps): ReactElement {
   return (
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
+      onSwipeableWillClose={() => onOpenChange(false)}
       renderRightActions={() => (
         <Touchable
           aria-label="Delete"
@@ -35,8 +42,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
         </Touchable>
       )}
     >
-      {/* The end of a swipe must not count as a press on `children`. */}
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
@@ -44,7 +50,6 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
 const styles = StyleSheet.create({
   // Lets the card slide through the screen margin.
   container: { overflow: 'visible' },
-  inert: { pointerEvents: 'none' },
   button: {
     width: 84,
     alignItems: 'center',

@@ -6,7 +6,7 @@ import { ALARM_LIMIT_MESSAGE, PAST_DATE_MESSAGE } from './alarm-messages';
 
 const REFUSAL_MESSAGES = { pastDate: PAST_DATE_MESSAGE, limitReached: ALARM_LIMIT_MESSAGE };
 
-/** Each command reports its outcome in a toast, and resolves to whether the change was saved. */
+/** Each command reports its outcome to the user, and resolves to whether the change was saved. */
 export interface AlarmCommands {
   saveAlarm(draft: AlarmDraft, id?: string): Promise<boolean>;
   setEnabled(alarm: Alarm, isEnabled: boolean): Promise<boolean>;
@@ -33,9 +33,11 @@ export function useAlarmCommands(onBlocked: () => void): AlarmCommands {
   /** Asks for the permission first, because iOS refuses to schedule without it. */
   async function writeWithPermission(write: () => Promise<SaveResult>): Promise<boolean> {
     const isPermissionGranted = await readiness.requestPermission();
-    const isSaved = reportResult(await write());
-    if (isSaved && (!isPermissionGranted || runtime.getState().hasSchedulingFailed)) onBlocked();
-    return isSaved;
+    const result = await write();
+    const isBlocked = !isPermissionGranted || runtime.getState().hasSchedulingFailed;
+    if (result.status !== 'saved' || !isBlocked) return reportResult(result);
+    onBlocked();
+    return true;
   }
 
   return {
