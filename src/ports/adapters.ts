@@ -22,7 +22,7 @@ export interface Adapters {
   files: Files;
   foregroundService: ForegroundService;
   haptics: Haptics;
-  /** Holds the changes that the database refused, until it accepts them. */
+  /** Holds changes to the running state until the database has them. */
   journal: TextStore;
   lifecycle: AppLifecycle;
   locale: Locale;

@@ -2,18 +2,32 @@ import type { TextStore } from '../ports/text-store';
 import type { UnsavedChanges } from './unsaved-changes';
 
 /**
- * Keeps the changes that the database refused, so that an alarm stopped during a write failure
- * stays stopped after a restart. It is best effort: its own failure never blocks an alarm.
+ * Keeps changes until the database has them, so that a Stop survives a write failure or a kill.
+ * It is best effort: its own failure never blocks an alarm.
  */
 export interface Journal {
   read(): UnsavedChanges | null;
   write(changes: UnsavedChanges): void;
+  /** Writes `changes` only if the journal holds others. */
+  update(changes: UnsavedChanges): void;
   clear(): void;
-  isInUse(): boolean;
 }
 
 export function createJournal(store: TextStore): Journal {
   let isInUse = false;
+  let writtenChanges: UnsavedChanges | null = null;
+
+  function write(changes: UnsavedChanges): void {
+    if (changes === writtenChanges) return;
+    isInUse = true;
+    try {
+      store.write(JSON.stringify(changes));
+      writtenChanges = changes;
+    } catch {
+      // The changes remain in memory, and a database failure has its own notice.
+    }
+  }
+
   return {
     read() {
       try {
@@ -25,18 +39,14 @@ export function createJournal(store: TextStore): Journal {
         return null;
       }
     },
-    write(changes) {
-      isInUse = true;
-      try {
-        store.write(JSON.stringify(changes));
-      } catch {
-        // The changes remain in memory, and the database failure has its own notice.
-      }
+    write,
+    update(changes) {
+      if (isInUse) write(changes);
     },
     clear() {
       if (isInUse) store.clear();
       isInUse = false;
+      writtenChanges = null;
     },
-    isInUse: () => isInUse,
   };
 }

@@ -168,3 +168,25 @@ test('the watchdog restarts a sensor that stopped without notice', async () => {
   await phone.advance(10_000);
   expect(phone.motionSensor.getSubscriberCount()).toBe(1);
 });
+
+test('a kill before Gentle wake is scheduled leaves the alarm at the wake time', async () => {
+  const { phone, services } = await launchApp();
+  const wakeTargetAt = parseInstant('13:40');
+  await services.session.start(createNightSetup({ wakeTargetAt, isGentleWakeEnabled: true }));
+  await phone.advanceMinutes(11);
+  jest.spyOn(phone.scheduler, 'listPendingIds').mockReturnValueOnce(new Promise(() => {}));
+  phone.motionSensor.source = MOVING;
+  await phone.advanceMinutes(0.6);
+  phone.kill();
+  await phone.advanceMinutes(20);
+  await phone.startProcess().runBackgroundTask();
+  expect(phone.scheduler.listPending()[0]?.fireAt).toBe(wakeTargetAt);
+});
+
+test('on iOS, alarms an hour apart both keep their local times after a change of zone', async () => {
+  const { phone, services } = await launchApp({ platform: 'ios' });
+  for (const hour of [6, 7]) await services.alarms.save(createAlarmDraft({ hour }));
+  phone.scheduler.followZoneChange(() => setTimeZone('Europe/London'));
+  await services.runBackgroundTask();
+  expect(phone.scheduler.listPending()[0].fireAt).toBe(parseInstant('2027-01-13T06:00Z'));
+});

@@ -12,7 +12,9 @@ type Query<Result> = (database: Database) => Promise<Result>;
 
 export interface RecordOptions {
   /** Makes the changes durable before `record` returns, at the cost of a synchronous write. */
-  shouldJournalFirst: boolean;
+  shouldJournalFirst?: boolean;
+  /** Delays the write until this promise has resolved. */
+  after?: Promise<unknown>;
 }
 
 export interface Storage {
@@ -57,6 +59,8 @@ export function createStorage(adapters: Pick<Adapters, 'sqlite' | 'journal'>): S
     // Repeats when further changes are recorded during the transaction.
     while (unsavedChanges) {
       const changes = unsavedChanges;
+      // A journal older than the database would replay stale changes at the next launch.
+      journal.update(changes);
       try {
         await runTransaction((transaction) => saveChanges(transaction, changes));
       } catch (error) {
@@ -84,11 +88,10 @@ export function createStorage(adapters: Pick<Adapters, 'sqlite' | 'journal'>): S
         writes.emit();
         return result;
       }),
-    record(changes, options) {
+    record(changes, { shouldJournalFirst, after } = {}) {
       unsavedChanges = mergeChanges(unsavedChanges, changes);
-      // The journal must never be older than the database, or a launch would replay stale changes.
-      if (options?.shouldJournalFirst || journal.isInUse()) journal.write(unsavedChanges);
-      return enqueue(saveUnsavedChanges).then(
+      if (shouldJournalFirst) journal.write(unsavedChanges);
+      return enqueue(() => Promise.resolve(after).then(saveUnsavedChanges)).then(
         () => true,
         () => false,
       );

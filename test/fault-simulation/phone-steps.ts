@@ -23,7 +23,7 @@ async function advanceTo(simulation: Simulation, limitAt: number): Promise<void>
     const stepEndAt = Math.min(limitAt, deliveryAt);
     if (isExecuting(simulation)) {
       const durationMs = Math.min(stepEndAt - clock.getNow(), 10 * MINUTE_MS);
-      await injectKill(simulation, 150, () => phone.advance(durationMs));
+      await injectKill(simulation, () => phone.advance(durationMs));
     } else {
       clock.setNow(stepEndAt);
     }
@@ -50,6 +50,15 @@ export async function waitForRing(simulation: Simulation): Promise<void> {
     simulation,
     fireAt + random.drawItem([-5, 0, 0, 10, 45, 200, 890, 910]) * SECOND_MS,
   );
+}
+
+/** Lies still until onset is confirmed, then moves, which can trigger Gentle wake. */
+export async function sleepThenStir(simulation: Simulation): Promise<void> {
+  const { clock, motionSensor } = simulation.phone;
+  motionSensor.source = STILL;
+  await advanceTo(simulation, clock.getNow() + 6 * MINUTE_MS);
+  motionSensor.source = MOVING;
+  await advanceTo(simulation, clock.getNow() + MINUTE_MS);
 }
 
 export async function waitDays(simulation: Simulation): Promise<void> {

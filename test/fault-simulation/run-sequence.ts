@@ -1,4 +1,4 @@
-import { createSampleRandom } from '../../dev/sample-data/sample-random';
+import { createSampleRandom, type SampleRandom } from '../../dev/sample-data/sample-random';
 import { createTestPhone } from '../test-phone';
 import * as dataSteps from './data-steps';
 import { checkInvariants, checkSavedSessions } from './invariants';
@@ -11,20 +11,33 @@ import type { Simulation } from './simulation';
 type Step = (simulation: Simulation) => Promise<void>;
 
 const STEP_COUNT = 30;
+/** Steps that often follow another, so that sequences reach the later states of a session. */
+const LIKELY_SUCCESSORS = new Map<Step, Step[]>([
+  [sessionSteps.startSession, [phoneSteps.sleepThenStir, phoneSteps.waitForRing]],
+  [
+    phoneSteps.sleepThenStir,
+    [phoneSteps.waitMinutes, phoneSteps.waitForRing, sessionSteps.restartDetection],
+  ],
+  [phoneSteps.waitMinutes, [phoneSteps.runBackgroundTask, sessionSteps.answerRing]],
+  [phoneSteps.waitForRing, [sessionSteps.answerRing]],
+  [dataSteps.exportBackup, [dataSteps.deleteAllData]],
+  [dataSteps.deleteAllData, [dataSteps.restoreBackup]],
+]);
 const STEP_WEIGHTS: [Step, number][] = [
   [sessionSteps.startSession, 8],
   [sessionSteps.restartDetection, 2],
   [sessionSteps.endSession, 1],
   [sessionSteps.cancelSession, 1],
-  [sessionSteps.answerRing, 10],
-  [dataSteps.saveAlarm, 6],
+  [sessionSteps.answerRing, 4],
+  [dataSteps.saveAlarm, 8],
   [dataSteps.editAlarm, 5],
   [dataSteps.changeSoundSettings, 2],
   [dataSteps.exportBackup, 2],
   [dataSteps.restoreBackup, 3],
   [dataSteps.deleteAllData, 1],
-  [phoneSteps.waitMinutes, 10],
+  [phoneSteps.waitMinutes, 6],
   [phoneSteps.waitForRing, 9],
+  [phoneSteps.sleepThenStir, 2],
   [phoneSteps.waitDays, 2],
   [phoneSteps.changeMotion, 5],
   [phoneSteps.changeWriteFailures, 3],
@@ -73,6 +86,17 @@ function createSimulation(seed: number, setTimeZone: (timeZone: string) => void)
   };
 }
 
+function drawSteps(random: SampleRandom): Step[] {
+  const steps: Step[] = [];
+  while (steps.length < STEP_COUNT) {
+    const successors = LIKELY_SUCCESSORS.get(steps.at(-1));
+    steps.push(
+      random.drawItem(successors && random.drawBoolean(0.6) ? successors : WEIGHTED_STEPS),
+    );
+  }
+  return steps;
+}
+
 /** Lets every session and ring finish with the app dead, then compares History. */
 async function finishSequence(simulation: Simulation): Promise<void> {
   simulation.phone.sqlite.failingWriteCount = 0;
@@ -95,8 +119,7 @@ export async function runSequence(
   const simulation = createSimulation(seed, setTimeZone);
   const { phone, random, trace } = simulation;
   try {
-    for (let stepIndex = 0; stepIndex <= STEP_COUNT; stepIndex += 1) {
-      const step = stepIndex < STEP_COUNT ? random.drawItem(WEIGHTED_STEPS) : finishSequence;
+    for (const step of [...drawSteps(random), finishSequence]) {
       trace.push(`${new Date(phone.clock.getNow()).toISOString()} ${step.name}`);
       await step(simulation);
       checkInvariants(simulation);

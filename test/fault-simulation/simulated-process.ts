@@ -4,12 +4,21 @@ import type { TestPhone } from '../test-phone';
 
 export type Outcome = 'resolved' | 'rejected' | 'killed';
 
+/** The process is killed at the first call after `remainingCallCount` counted calls. */
+export interface KillPlan {
+  /**
+   * Which calls count. With `scheduler`, the scheduler stalls first and SQLite finishes its work,
+   * as when the OS is the slower of the two.
+   */
+  counter: 'all' | 'afterCommit' | 'scheduler';
+  remainingCallCount: number;
+}
+
 /** One run of the app, which can be killed before any call to SQLite or to the scheduler. */
 export interface SimulatedProcess {
   services: Services;
   isAlive: boolean;
-  /** The process is killed at the first call after this many. */
-  remainingCallCount: number;
+  killPlan: KillPlan | null;
   /** What became durable since `run` was last called: committed statements, and `journal`. */
   durableWrites: string[];
   run(operation: (services: Services) => Promise<unknown>): Promise<Outcome>;
@@ -18,21 +27,36 @@ export interface SimulatedProcess {
 
 export function startSimulatedProcess(phone: TestPhone): SimulatedProcess {
   let openStatements: string[] = [];
+  let isSchedulerStalled = false;
+
+  function countCall(port: 'sqlite' | 'scheduler'): void {
+    const plan = simulated.killPlan;
+    if (!plan || (plan.counter !== 'all' && plan.counter !== port)) return;
+    if (plan.remainingCallCount-- > 0) return;
+    simulated.killPlan = null;
+    if (plan.counter === 'all') return simulated.kill();
+    isSchedulerStalled = true;
+    process.nextTick(simulated.kill);
+  }
 
   /** After the kill, a call has no effect and never returns. */
   function guardCall<Arguments extends unknown[], Result>(
+    port: 'sqlite' | 'scheduler',
     call: (...args: Arguments) => Promise<Result>,
   ) {
     return (...args: Arguments): Promise<Result> => {
-      if (simulated.isAlive && simulated.remainingCallCount-- <= 0) simulated.kill();
-      return simulated.isAlive ? call(...args) : new Promise(() => {});
+      countCall(port);
+      const isAnswered = simulated.isAlive && !(port === 'scheduler' && isSchedulerStalled);
+      return isAnswered ? call(...args) : new Promise(() => {});
     };
   }
 
   function trackStatement(sql: string): void {
     if (sql === 'begin') openStatements = [];
-    if (sql === 'commit') simulated.durableWrites.push(...openStatements);
     openStatements.push(sql);
+    if (sql !== 'commit') return;
+    simulated.durableWrites.push(...openStatements);
+    if (simulated.killPlan?.counter === 'afterCommit') simulated.killPlan.counter = 'all';
   }
 
   function decorateAdapters(adapters: Adapters): Adapters {
@@ -54,16 +78,16 @@ export function startSimulatedProcess(phone: TestPhone): SimulatedProcess {
       },
       scheduler: {
         ...scheduler,
-        listPendingIds: guardCall(scheduler.listPendingIds),
-        schedule: guardCall(scheduler.schedule),
-        cancel: guardCall(scheduler.cancel),
-        dismiss: guardCall(scheduler.dismiss),
+        listPendingIds: guardCall('scheduler', scheduler.listPendingIds),
+        schedule: guardCall('scheduler', scheduler.schedule),
+        cancel: guardCall('scheduler', scheduler.cancel),
+        dismiss: guardCall('scheduler', scheduler.dismiss),
       },
       sqlite: {
         async open() {
           const connection = await sqlite.open();
           return {
-            execute: guardCall((sql, parameters) => {
+            execute: guardCall('sqlite', (sql, parameters) => {
               trackStatement(sql);
               return connection.execute(sql, parameters);
             }),
@@ -76,7 +100,7 @@ export function startSimulatedProcess(phone: TestPhone): SimulatedProcess {
   const simulated: SimulatedProcess = {
     services: phone.startProcess(decorateAdapters),
     isAlive: true,
-    remainingCallCount: Infinity,
+    killPlan: null,
     durableWrites: [],
     async run(operation) {
       simulated.durableWrites = [];

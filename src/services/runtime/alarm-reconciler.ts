@@ -7,6 +7,7 @@ import {
 } from '../../domain/alarms/plan-ios-notifications';
 import { type AlarmSources, getCurrentRing } from '../../domain/alarms/ring';
 import type { SoundSettings } from '../../domain/alarms/ring-sound';
+import { getUtcOffsetMin } from '../../domain/time/local-time';
 import type { Instant } from '../../domain/time/units';
 import type { Adapters } from '../../ports/adapters';
 import { createTaskQueue } from '../task-queue';
@@ -39,7 +40,7 @@ export function createAlarmReconciler(
 
   async function schedule(notification: AlarmNotification): Promise<void> {
     await scheduler.schedule(notification);
-    requestsById.set(notification.id, JSON.stringify(notification));
+    requestsById.set(notification.id, serializeRequest(notification));
   }
 
   async function cancel(id: string): Promise<void> {
@@ -63,7 +64,7 @@ export function createAlarmReconciler(
       const { id, fireAt } = notification;
       if (
         fireAt <= now ||
-        (pendingIds.has(id) && requestsById.get(id) === JSON.stringify(notification))
+        (pendingIds.has(id) && requestsById.get(id) === serializeRequest(notification))
       )
         continue;
       pendingIds.add(id);
@@ -120,4 +121,9 @@ export function createAlarmReconciler(
     invalidateTriggers: () => requestsById.clear(),
     silenceAlarms: () => enqueue(silenceAlarms),
   };
+}
+
+/** Includes the UTC offset, because the OS derives local-time and repeating triggers from the zone. */
+function serializeRequest(notification: AlarmNotification): string {
+  return JSON.stringify([notification, getUtcOffsetMin(notification.fireAt)]);
 }

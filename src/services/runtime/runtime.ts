@@ -136,9 +136,11 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
     const isCommand = getChange !== undefined;
     const isReconcileDue =
       isCommand || state.hasSchedulingFailed || haveAlarmSourcesChanged(previous.state, state);
-    // A command such as Stop must survive a kill, even behind a long transaction.
-    const recorded = changes && recordChanges(changes, { shouldJournalFirst: isCommand });
-    const reconciled = isReconcileDue && reconcileAlarms();
+    const reconciled = isReconcileDue ? reconcileAlarms() : undefined;
+    // A command such as Stop must survive a kill, even behind a long transaction. An alarm that
+    // moves by itself reaches the OS first: stored but never scheduled, it would count as missed.
+    const recordOptions = isCommand ? { shouldJournalFirst: true } : { after: reconciled };
+    const recorded = changes && recordChanges(changes, recordOptions);
     restartTimer(now);
     stateChanges.emit();
     await Promise.all([recorded, reconciled]);
