@@ -1,16 +1,8 @@
-import type { IconName } from '../../components/icon';
+import type { Outcome } from '../../components/outcome-view';
 import type { Sensitivity } from '../../domain/detection/epoch';
 import type { PlacementResult } from '../../domain/placement/evaluate-placement';
-import type { ColorName } from '../../theme';
 
-export interface Verdict {
-  icon: IconName;
-  color: Extract<ColorName, 'positive' | 'nap'>;
-  title: string;
-  message: string;
-}
-
-export const NO_SENSOR_VERDICT: Verdict = {
+export const NO_SENSOR_OUTCOME: Outcome = {
   icon: 'timer',
   color: 'nap',
   title: 'No motion sensor',
@@ -24,7 +16,7 @@ const FELT_MESSAGES: Record<Sensitivity, string> = {
   low: 'The bed moves a little even while you lie still. This spot works with Low sensitivity.',
 };
 
-const FAILURE_VERDICTS: Record<Exclude<PlacementResult['outcome'], 'felt'>, Verdict> = {
+const FAILURE_OUTCOMES: Record<Exclude<PlacementResult['outcome'], 'felt'>, Outcome> = {
   notFelt: {
     icon: 'timer',
     color: 'nap',
@@ -53,8 +45,8 @@ const FAILURE_VERDICTS: Record<Exclude<PlacementResult['outcome'], 'felt'>, Verd
   },
 };
 
-export function describeResult(result: PlacementResult): Verdict {
-  if (result.outcome !== 'felt') return FAILURE_VERDICTS[result.outcome];
+export function describeResult(result: PlacementResult): Outcome {
+  if (result.outcome !== 'felt') return FAILURE_OUTCOMES[result.outcome];
   return {
     icon: 'check',
     color: 'positive',

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { BackHeader, navigateBack } from '../../components/back-header';
 import { Button } from '../../components/button';
+import { OutcomeView } from '../../components/outcome-view';
 import { Screen } from '../../components/screen';
 import { usePlacementTest } from '../../hooks/use-placement-test';
 import { useReadiness } from '../../hooks/use-readiness';
-import { NO_SENSOR_VERDICT } from './describe-result';
+import { NO_SENSOR_OUTCOME } from './describe-result';
 import { PlacementCountdown } from './placement-countdown';
 import { PlacementIntro } from './placement-intro';
 import { ResultActions, ResultView } from './result-view';
-import { VerdictView } from './verdict-view';
 
 const TITLE = 'Test placement';
 
@@ -21,7 +21,7 @@ export function PlacementScreen(): ReactElement {
   if (isSensorMissing) {
     return (
       <Screen header={header} footer={<Button label="Done" onPress={navigateBack} />}>
-        <VerdictView {...NO_SENSOR_VERDICT} />
+        <OutcomeView {...NO_SENSOR_OUTCOME} />
       </Screen>
     );
   }

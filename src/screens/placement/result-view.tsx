@@ -4,6 +4,7 @@ import { navigateBack } from '../../components/back-header';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ListRow } from '../../components/list-row';
+import { OutcomeView } from '../../components/outcome-view';
 import type { Sensitivity } from '../../domain/detection/epoch';
 import type { PlacementResult } from '../../domain/placement/evaluate-placement';
 import { showToast } from '../../hooks/show-toast';
@@ -11,13 +12,12 @@ import { useSettings, useUpdateSettings } from '../../hooks/use-settings';
 import { SENSITIVITY_LABELS } from '../shared/sensitivity-labels';
 import { ActivityCard } from './activity-card';
 import { describeResult } from './describe-result';
-import { VerdictView } from './verdict-view';
 
 export function ResultView({ result }: { result: PlacementResult }): ReactElement {
   const { sensitivity } = useSettings();
   return (
     <>
-      <VerdictView {...describeResult(result)} />
+      <OutcomeView {...describeResult(result)} />
       {result.outcome === 'felt' && (
         <Card isList>
           <ListRow
