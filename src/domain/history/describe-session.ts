@@ -86,3 +86,8 @@ function formatUtcOffset(offsetMin: number): string {
   const minutes = Math.abs(offsetMin) % 60;
   return `UTC${offsetMin < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
+
+/** Skips the sentences that do not apply. */
+export function joinSentences(sentences: (string | null | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

@@ -11,7 +11,7 @@ const createTimeInBed = (wakeMin) => ({ startedAt: 0, onsetAt: 0, wokeAt: wakeMi
 describe('binMovement', () => {
   test('gives each epoch of a 20 min nap its own bin', () => {
     const bins = binMovement(createTimeInBed(20), buildEpochs(0, [['still', 20]]), 60);
-    expect(bins.map((bin) => bin.activity)).toEqual(Array(40).fill(0.002));
+    expect(bins.map((bin) => bin.meanActivity)).toEqual(Array(40).fill(0.002));
   });
 
   test('fits a 16 h night into maxBinCount bins', () => {
@@ -27,12 +27,26 @@ describe('binMovement', () => {
     expect(bins.map((bin) => bin.movingMin)).toEqual([1.5, 0]);
   });
 
+  test('does not dilute one moving epoch in a long bin', () => {
+    const epochs = buildEpochs(0, [
+      ['still', 9.5],
+      ['moving', 0.5],
+    ]);
+    expect(binMovement(createTimeInBed(10), epochs, 1)[0].movingActivity).toBe(0.08);
+  });
+
+  test('joins a short remainder to the last bin', () => {
+    expect(binMovement(createTimeInBed(20.1), [], 60).at(-1)).toMatchObject(
+      createInterval(19.5, 20.1),
+    );
+  });
+
   test('gives a bin without epochs no activity', () => {
     const epochs = buildEpochs(0, [
       ['unknown', 5],
       ['still', 5],
     ]);
-    expect(binMovement(createTimeInBed(10), epochs, 2)[0].activity).toBeNull();
+    expect(binMovement(createTimeInBed(10), epochs, 2)[0].meanActivity).toBeNull();
   });
 
   test('leaves out the epochs after the wake time', () => {

@@ -11,30 +11,41 @@ export interface Interval {
 
 export interface MovementBin extends Interval {
   /** The mean activity of the bin's epochs in g, or null if it has none. */
-  activity: number | null;
+  meanActivity: number | null;
+  /** The summed activity of the moving epochs. A mean would hide one turn in a long bin. */
+  movingActivity: number;
   movingMin: number;
 }
 
 type TimeInBed = Pick<CompletedSession, 'startedAt' | 'onsetAt' | 'wokeAt'>;
 
-/** Divides the time in bed into at most `maxBinCount` bins of a whole number of epochs. */
+/**
+ * Divides the time in bed into at most `maxBinCount` bins of a whole number of epochs. A remainder
+ * of under half a bin joins the last one.
+ */
 export function binMovement(
   { startedAt, wokeAt }: TimeInBed,
   epochs: readonly Epoch[],
   maxBinCount: number,
 ): MovementBin[] {
+  if (wokeAt <= startedAt) return [];
   const binMs = Math.ceil((wokeAt - startedAt) / maxBinCount / EPOCH_MS) * EPOCH_MS;
-  const binCount = wokeAt > startedAt ? Math.ceil((wokeAt - startedAt) / binMs) : 0;
-  const epochsByBin = Array.from({ length: binCount }, (): Epoch[] => []);
+  const lastIndex = Math.max(0, Math.round((wokeAt - startedAt) / binMs) - 1);
+  const epochsByBin = Array.from({ length: lastIndex + 1 }, (): Epoch[] => []);
   for (const epoch of selectEpochs(epochs, startedAt, wokeAt)) {
-    epochsByBin[Math.floor((epoch.startedAt - startedAt) / binMs)]?.push(epoch);
+    const index = Math.floor((epoch.startedAt - startedAt) / binMs);
+    epochsByBin[Math.min(index, lastIndex)]?.push(epoch);
   }
-  return epochsByBin.map((binEpochs, index) => ({
-    startedAt: startedAt + index * binMs,
-    endedAt: Math.min(wokeAt, startedAt + (index + 1) * binMs),
-    activity: getMeanActivity(binEpochs),
-    movingMin: (binEpochs.filter((epoch) => !epoch.isStill).length * EPOCH_MS) / MINUTE_MS,
-  }));
+  return epochsByBin.map((binEpochs, index) => {
+    const movingEpochs = binEpochs.filter((epoch) => !epoch.isStill);
+    return {
+      startedAt: startedAt + index * binMs,
+      endedAt: index === lastIndex ? wokeAt : startedAt + (index + 1) * binMs,
+      meanActivity: binEpochs.length === 0 ? null : sumActivity(binEpochs) / binEpochs.length,
+      movingActivity: sumActivity(movingEpochs),
+      movingMin: (movingEpochs.length * EPOCH_MS) / MINUTE_MS,
+    };
+  });
 }
 
 /** The time in bed that no epoch covers, except the partial epoch at either end. */
@@ -85,7 +96,6 @@ function selectEpochs(epochs: readonly Epoch[], fromAt: Instant, toAt: Instant):
   return epochs.filter(({ startedAt }) => startedAt >= fromAt && startedAt < toAt);
 }
 
-function getMeanActivity(epochs: readonly Epoch[]): number | null {
-  if (epochs.length === 0) return null;
-  return epochs.reduce((sum, epoch) => sum + epoch.activity, 0) / epochs.length;
+function sumActivity(epochs: readonly Epoch[]): number {
+  return epochs.reduce((sum, epoch) => sum + epoch.activity, 0);
 }

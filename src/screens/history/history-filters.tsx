@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/chip';
 import { IconButton } from '../../components/icon-button';
 import { Sheet } from '../../components/sheet';
 import type { HistoryFilter } from '../../domain/history/history';
 import type { Tag } from '../../domain/tags/tag';
-import { SCREEN_MARGIN, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const ANY_TAG = { id: null, name: 'Any tag' };
 
@@ -39,11 +39,7 @@ export function HistoryFilters({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipGroup style={styles.chips}>
         {TYPE_OPTIONS.map(({ type, label }) => (
           <Chip
             key={label}
@@ -61,11 +57,10 @@ export function HistoryFilters({
             role="button"
             accent="primary"
             isSelected={selectedTag.id !== null}
-            maxWidth={selectedTag.id === null ? undefined : 104}
             onPress={() => setIsChoosingTag(true)}
           />
         )}
-      </ScrollView>
+      </ChipGroup>
       <IconButton icon="plus" label="Add a session" onPress={onAddSession} />
       <Sheet
         isVisible={isChoosingTag}
@@ -90,6 +85,6 @@ export function HistoryFilters({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: SCREEN_MARGIN },
-  chips: { gap: spacing.sm, paddingLeft: SCREEN_MARGIN },
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  chips: { flex: 1 },
 });

@@ -35,6 +35,7 @@ export function HistoryList(): ReactElement {
   const history = useHistory(filter);
   const entries = history.data ?? [];
   const isLoading = history.isPending || history.isPlaceholderData;
+  const hasFilters = entries.length > 0 || isFiltered || history.isPlaceholderData;
 
   function getDay({ session }: HistoryEntry): string {
     return formatDay(session.endedAt, now, session.utcOffsetMin);
@@ -60,49 +61,46 @@ export function HistoryList(): ReactElement {
   }
 
   return (
-    <View style={styles.container}>
-      {(entries.length > 0 || isFiltered || history.isPlaceholderData) && (
-        <HistoryFilters
-          filter={filter}
-          tags={tags}
-          onChange={setChosenFilter}
-          onAddSession={openAddSession}
-        />
-      )}
-      <FlatList
-        // A new filter starts at the top.
-        key={`${filter.type}-${tagId}`}
-        aria-label="Sessions"
-        data={entries}
-        keyExtractor={({ session }) => session.id}
-        renderItem={({ item, index }) => {
-          const day = getDay(item);
-          const previousEntry = entries[index - 1];
-          const isFirstOfDay = !previousEntry || getDay(previousEntry) !== day;
-          return (
-            <HistoryRow {...item} day={day} isFirstOfDay={isFirstOfDay} timeFormat={timeFormat} />
-          );
-        }}
-        onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
-        ListEmptyComponent={renderEmptyState()}
-        ListFooterComponent={
-          history.isFetchNextPageError ? (
-            <Button
-              label="Couldn't load more. Try again"
-              variant="text"
-              onPress={history.fetchNextPage}
-            />
-          ) : null
-        }
-        indicatorStyle="white"
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <FlatList
+      aria-label="Sessions"
+      data={entries}
+      keyExtractor={({ session }) => session.id}
+      renderItem={({ item, index }) => {
+        const day = getDay(item);
+        const previousEntry = entries[index - 1];
+        const isFirstOfDay = !previousEntry || getDay(previousEntry) !== day;
+        return (
+          <HistoryRow {...item} day={day} isFirstOfDay={isFirstOfDay} timeFormat={timeFormat} />
+        );
+      }}
+      onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
+      ListHeaderComponent={
+        hasFilters ? (
+          <HistoryFilters
+            filter={filter}
+            tags={tags}
+            onChange={setChosenFilter}
+            onAddSession={openAddSession}
+          />
+        ) : null
+      }
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={
+        history.isFetchNextPageError ? (
+          <Button
+            label="Couldn't load more. Try again"
+            variant="text"
+            onPress={history.fetchNextPage}
+          />
+        ) : null
+      }
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   firstUse: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
 });

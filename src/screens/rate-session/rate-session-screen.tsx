@@ -99,6 +99,8 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
           label="Note"
           isLabelHidden
           multiline
+          // The field grows instead, so that the screen scrolls to keep the caret above the keyboard.
+          scrollEnabled={false}
           value={note}
           onChangeText={setNote}
           placeholder="Anything worth remembering?"
@@ -112,7 +114,7 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skipButton: { alignSelf: 'flex-end' },
+  skipButton: { alignSelf: 'flex-end', justifyContent: 'flex-end' },
   content: { gap: spacing.xl },
   title: { gap: spacing.xs },
   section: { gap: spacing.sm, paddingTop: spacing.sm },

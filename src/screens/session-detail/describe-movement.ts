@@ -1,3 +1,4 @@
+import { joinSentences } from '../../domain/history/describe-session';
 import { type Interval, type MovementBin, sumDurationMin } from '../../domain/history/movement';
 import type { CompletedSession } from '../../domain/sessions/session';
 import { formatCount, formatDuration } from '../../domain/time/format-duration';
@@ -17,16 +18,23 @@ export function summarizeMovement(
   { formatTime }: SessionClock,
 ): string {
   const movingMin = bins.reduce((sum, bin) => sum + bin.movingMin, 0);
-  return [
+  return joinSentences([
     `Movement from ${formatTime(startedAt)} to ${formatTime(wokeAt)}.`,
     onsetAt !== null && `Fell asleep at ${formatTime(onsetAt)}.`,
     `Moving for ${formatDuration(movingMin)} in all.`,
     awakenings.length > 0 && `${formatCount(awakenings.length, 'awakening')}.`,
     unknownIntervals.length > 0 &&
       `No data for ${formatDuration(sumDurationMin(unknownIntervals))}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
+}
+
+/** The legend of the marks that the chart does not label. Empty if it has none. */
+export function describeMarks({ unknownIntervals, awakenings }: Movement): string {
+  return joinSentences([
+    awakenings.length > 0 && 'Dots mark awakenings.',
+    unknownIntervals.length > 0 &&
+      `Hatched: no data for ${formatDuration(sumDurationMin(unknownIntervals))}.`,
+  ]);
 }
 
 /** The readout for the bin under the finger, such as "02:15 · Moved for 3 min". */
@@ -34,8 +42,8 @@ export function describeBin(bin: MovementBin, { formatTime }: SessionClock): str
   return `${formatTime(bin.startedAt)} · ${describeBinState(bin)}`;
 }
 
-function describeBinState({ startedAt, endedAt, activity, movingMin }: MovementBin): string {
-  if (activity === null) return 'No data';
+function describeBinState({ startedAt, endedAt, meanActivity, movingMin }: MovementBin): string {
+  if (meanActivity === null) return 'No data';
   if (movingMin === 0) return 'Still';
   return endedAt - startedAt <= MINUTE_MS ? 'Moving' : `Moved for ${formatDuration(movingMin)}`;
 }

@@ -101,5 +101,5 @@ function getInBedMetric(session: CompletedSession): Metric {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  card: { flexGrow: 1, flexShrink: 1, gap: 2, justifyContent: 'space-between' },
 });

@@ -9,15 +9,14 @@ import {
   findUnknownIntervals,
   type Interval,
   type MovementBin,
-  sumDurationMin,
 } from '../../domain/history/movement';
 import type { CompletedSession } from '../../domain/sessions/session';
-import { formatDuration } from '../../domain/time/format-duration';
+
 import { getSessionZone } from '../../domain/time/session-zone';
 import type { Instant } from '../../domain/time/units';
 import { useSessionClock } from '../../hooks/use-session-clock';
 import { colors, COMPACT_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../theme';
-import { describeBin, summarizeMovement } from './describe-movement';
+import { describeBin, describeMarks, summarizeMovement } from './describe-movement';
 import { MovementPlot, PLOT_HEIGHT } from './movement-plot';
 import { TimeAxis } from './time-axis';
 
@@ -45,7 +44,7 @@ export function MovementCard({ session, epochs, awakenings }: MovementCardProps)
   );
   const { startedAt, onsetAt, wokeAt } = session;
   const getX = (instant: Instant): number => ((instant - startedAt) / (wokeAt - startedAt)) * width;
-  const unknownMin = sumDurationMin(movement.unknownIntervals);
+  const legend = describeMarks(movement);
 
   function selectBin({ nativeEvent }: GestureResponderEvent): void {
     const x = Math.min(nativeEvent.locationX, width);
@@ -109,9 +108,9 @@ export function MovementCard({ session, epochs, awakenings }: MovementCardProps)
           <TimeAxis session={session} width={width} />
         </View>
       </View>
-      {unknownMin > 0 && (
-        <Text variant="caption" color="tertiary">
-          Hatched: no data for {formatDuration(unknownMin)}, left out of efficiency.
+      {legend !== '' && (
+        <Text aria-hidden variant="caption" color="tertiary">
+          {legend}
         </Text>
       )}
     </Card>

@@ -6,17 +6,20 @@ import type { Interval, MovementBin } from '../../domain/history/movement';
 import type { CompletedSession } from '../../domain/sessions/session';
 import { colors } from '../../theme';
 
-export const PLOT_HEIGHT = 140;
+export const PLOT_HEIGHT = 128;
 /** Leaves room above the bars for the "Fell asleep" label and the awakening marks. */
-const MAX_BAR_HEIGHT = 100;
+const MAX_BAR_HEIGHT = 92;
+const MIN_MOVING_BAR_HEIGHT = 14;
+const STILL_BAR_HEIGHT_RANGE = 3;
 const BASELINE_Y = PLOT_HEIGHT - 4;
-const AWAKENING_Y = BASELINE_Y - MAX_BAR_HEIGHT - 7;
+const AWAKENING_Y = BASELINE_Y - MAX_BAR_HEIGHT - 5;
 const MAX_BAR_WIDTH = 6;
 const BAR_FILL_FRACTION = 0.62;
 const HATCH_PITCH = 6;
-/** The scale spans at least this ratio, so that a still session's sensor noise stays flat. */
-const MIN_ACTIVITY_RATIO = 20;
-const MIN_RESTING_ACTIVITY = 0.002;
+/** In g: about the most that a phone at rest measures. */
+const RESTING_ACTIVITY = 0.01;
+/** In g. The scale reaches at least this, so that slight movement never fills the chart. */
+const MIN_PEAK_ACTIVITY = 0.2;
 
 interface MovementPlotProps {
   session: CompletedSession;
@@ -78,13 +81,13 @@ export const MovementPlot = memo(function MovementPlot({
       ))}
       {bins.map(
         (bin) =>
-          bin.activity !== null && (
+          bin.meanActivity !== null && (
             <Rect
               key={bin.startedAt}
-              x={Math.min(getCenterX(bin) - barWidth / 2, width - barWidth)}
-              y={BASELINE_Y - getBarHeight(bin.activity)}
+              x={getCenterX(bin) - barWidth / 2}
+              y={BASELINE_Y - getBarHeight(bin)}
               width={barWidth}
-              height={getBarHeight(bin.activity)}
+              height={getBarHeight(bin)}
               rx={barWidth / 2}
               fill={onsetAt !== null && getCenterX(bin) > getX(onsetAt) ? accent : colors.tertiary}
             />
@@ -112,10 +115,20 @@ export const MovementPlot = memo(function MovementPlot({
   );
 });
 
-/** Logarithmic, because picking up the phone measures a hundred times a turn in bed. */
-function createHeightScale(bins: MovementBin[], minHeight: number): (activity: number) => number {
-  const activities = bins.flatMap((bin) => bin.activity ?? []);
-  const restingActivity = Math.max(MIN_RESTING_ACTIVITY, Math.min(...activities));
-  const peakActivity = Math.max(restingActivity * MIN_ACTIVITY_RATIO, ...activities);
-  return scaleLog([restingActivity, peakActivity], [minHeight, MAX_BAR_HEIGHT]).clamp(true);
+/**
+ * Still bins stay low whatever the sensor's noise. Moving bins use a logarithmic scale, because
+ * picking up the phone measures up to a hundred times a turn in bed.
+ */
+function createHeightScale(bins: MovementBin[], minHeight: number): (bin: MovementBin) => number {
+  const peakActivity = Math.max(MIN_PEAK_ACTIVITY, ...bins.map((bin) => bin.movingActivity));
+  const getStillHeight = scaleLinear(
+    [0, 2 * RESTING_ACTIVITY],
+    [minHeight, minHeight + STILL_BAR_HEIGHT_RANGE],
+  ).clamp(true);
+  const getMovingHeight = scaleLog(
+    [RESTING_ACTIVITY, peakActivity],
+    [MIN_MOVING_BAR_HEIGHT, MAX_BAR_HEIGHT],
+  ).clamp(true);
+  return ({ meanActivity, movingActivity }) =>
+    movingActivity > 0 ? getMovingHeight(movingActivity) : getStillHeight(meanActivity ?? 0);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Numeral } from '../../components/numeral';
+import { DurationHero } from '../../components/duration-hero';
 import { Text } from '../../components/text';
 import { describeSleep } from '../../domain/history/describe-session';
 import { getInBedMin, getSleepOutcome } from '../../domain/history/history';
@@ -9,26 +9,23 @@ import type { CompletedSession } from '../../domain/sessions/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { spacing } from '../../theme';
 
-const NUMERAL_SIZE = 68;
-const UNIT_SIZE = 20;
-
 const EXPLANATIONS = {
-  noSleepDetected: "You weren't still for 5 minutes in a row.",
+  noSleepDetected: 'If you did sleep, correct the times below.',
   notMeasured: 'The phone sensed less than half of it, too little for an estimate.',
 };
 
 /** The session's dominant figure, or the reason why it has none. */
 export function SleepHero({ session }: { session: CompletedSession }): ReactElement {
   const outcome = getSleepOutcome(session);
-  const sleep = describeSleep(session);
-  if (outcome === 'slept' || outcome === 'untracked') {
-    const text = outcome === 'slept' ? `${sleep} asleep, estimated` : sleep;
-    return <Numeral text={text} size={NUMERAL_SIZE} unitSize={UNIT_SIZE} />;
-  }
+
+  if (outcome === 'slept')
+    return <DurationHero durationMin={session.asleepMin} caption="asleep, estimated" />;
+  if (outcome === 'untracked')
+    return <DurationHero durationMin={getInBedMin(session)} caption="in bed" />;
   return (
     <View style={styles.container}>
       <Text role="heading" variant="title">
-        {sleep}
+        {describeSleep(session)}
       </Text>
       <Text color="secondary">
         {formatDuration(getInBedMin(session))} in bed. {EXPLANATIONS[outcome]}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
-import { explainAlarm, explainZone } from '../../domain/history/describe-session';
+import { explainAlarm, explainZone, joinSentences } from '../../domain/history/describe-session';
 import type { CompletedSession } from '../../domain/sessions/session';
 import { getSessionZone } from '../../domain/time/session-zone';
 import { useSessionClock } from '../../hooks/use-session-clock';
@@ -30,7 +30,7 @@ export function TimesCard({ session, onCorrect }: TimesCardProps): ReactElement 
     { label: 'Woke', instant: session.wokeAt },
     { label: 'Ended', instant: session.endedAt },
   ];
-  const footnote = [explainAlarm(session), explainZone(session)].filter(Boolean).join(' ');
+  const footnote = joinSentences([explainAlarm(session), explainZone(session)]);
 
   return (
     <Card>

@@ -24,7 +24,7 @@ const SOURCES: Record<SessionSource, { icon: IconName; title: string; message: s
     message: 'The figures come from the times you entered.',
   },
   import: {
-    icon: 'file-spreadsheet',
+    icon: 'file-down',
     title: 'Imported',
     message: 'The figures come from another app, without its movement data.',
   },

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { navigateBack } from '../../components/back-header';
-import { explainZone } from '../../domain/history/describe-session';
+import { explainZone, joinSentences } from '../../domain/history/describe-session';
 import { correctSession, type SessionTimes } from '../../domain/history/session-times';
 import type { CompletedSession } from '../../domain/sessions/session';
 import { getSessionZone } from '../../domain/time/session-zone';
@@ -21,13 +21,11 @@ function CorrectionForm({ session }: { session: CompletedSession }): ReactElemen
   const { startedAt, onsetAt, endedAt } = session;
   const [times, setTimes] = useState<SessionTimes>({ startedAt, onsetAt, endedAt });
   const { wokeAt } = correctSession(session, times, []);
-  const footnote = [
+  const footnote = joinSentences([
     wokeAt < times.endedAt &&
       `Time after the alarm at ${formatTime(wokeAt)} doesn't count as time in bed.`,
     explainZone(session),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
   return (
     <TimesForm
       title="Correct times"

@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { BackHeader } from '../../components/back-header';
 import { Button } from '../../components/button';
+import { DurationHero } from '../../components/duration-hero';
 import { FieldError } from '../../components/field-error';
-import { Numeral } from '../../components/numeral';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import {
@@ -12,7 +12,6 @@ import {
   type SessionTimes,
 } from '../../domain/history/session-times';
 import type { Session, SessionType } from '../../domain/sessions/session';
-import { formatDuration } from '../../domain/time/format-duration';
 import type { SessionZone } from '../../domain/time/session-zone';
 import { MINUTE_MS } from '../../domain/time/units';
 import { useNow } from '../../hooks/use-now';
@@ -86,10 +85,9 @@ export function TimesForm({
       }
     >
       {children}
-      <Numeral
-        text={durationMin > 0 ? `${formatDuration(durationMin)} in all` : '–'}
-        size={68}
-        unitSize={20}
+      <DurationHero
+        durationMin={durationMin > 0 ? durationMin : null}
+        caption="from start to end"
       />
       <TimeFields
         times={times}
@@ -112,7 +110,7 @@ function describeOverlap(
   { type, startedAt, endedAt }: Session,
   { formatDate, formatTime }: SessionClock,
 ): string {
-  if (endedAt === null) return `This overlaps the ${type} that is running now.`;
-  const interval = `${formatTime(startedAt)} – ${formatTime(endedAt)}`;
-  return `This overlaps your ${type} of ${formatDate(endedAt)}, ${interval}.`;
+  if (endedAt === null) return `Overlaps the ${type} that is running now.`;
+  const interval = `${formatTime(startedAt)}–${formatTime(endedAt)}`;
+  return `Overlaps your ${type} of ${formatDate(endedAt)}, ${interval}.`;
 }

@@ -21,7 +21,7 @@ interface TagNameSheetProps {
   onDone?: () => void;
   onClose: () => void;
   /** Renders below the field, given the text typed so far. */
-  renderContent?: (text: string) => ReactNode;
+  renderContent?: (text: string, clearText: () => void) => ReactNode;
   secondaryAction?: ReactNode;
 }
 
@@ -79,7 +79,7 @@ export function TagNameSheet({
           returnKeyType="done"
           onSubmitEditing={action.onPress}
         />
-        {renderContent?.(text)}
+        {renderContent?.(text, () => setText(''))}
       </Sheet>
       <ConfirmSheet
         isVisible={isConfirmingDiscard}

@@ -37,7 +37,7 @@ export function TagPicker({
   const visibleTags = selectVisibleTags(tags, selectedTagIds, visibleTagCount);
   const hiddenTagCount = tags.length - visibleTags.length;
 
-  function renderChip({ id, name }: Tag): ReactElement {
+  function renderChip({ id, name }: Tag, onToggle?: () => void): ReactElement {
     const isSelected = selectedTagIds.includes(id);
     const otherTagIds = selectedTagIds.filter((selectedId) => selectedId !== id);
     return (
@@ -46,14 +46,17 @@ export function TagPicker({
         label={name}
         accent={accent}
         isSelected={isSelected}
-        onPress={() => onChange(isSelected ? otherTagIds : [...otherTagIds, id])}
+        onPress={() => {
+          onChange(isSelected ? otherTagIds : [...otherTagIds, id]);
+          onToggle?.();
+        }}
       />
     );
   }
 
   return (
     <ChipGroup>
-      {visibleTags.map(renderChip)}
+      {visibleTags.map((tag) => renderChip(tag))}
       {hiddenTagCount > 0 && (
         <Chip
           label={`${hiddenTagCount} more`}
@@ -72,7 +75,9 @@ export function TagPicker({
           onSubmit={addTag}
           onDone={closeSheet}
           onClose={closeSheet}
-          renderContent={(text) => <ChipGroup>{searchTags(tags, text).map(renderChip)}</ChipGroup>}
+          renderContent={(text, clearText) => (
+            <ChipGroup>{searchTags(tags, text).map((tag) => renderChip(tag, clearText))}</ChipGroup>
+          )}
         />
       )}
     </ChipGroup>
