@@ -87,7 +87,8 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestApp> {
     getPathname: () => view!.getPathname(),
     async press(name, role = 'button') {
       const control = screen.getByRole(role, { name });
-      if (role === 'switch') fireEvent(control, 'valueChange', !control.props.value);
+      if (role === 'switch')
+        fireEvent(control, 'valueChange', !control.props.accessibilityState.checked);
       else fireEvent.press(control);
       await settle();
     },

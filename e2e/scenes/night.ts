@@ -35,9 +35,9 @@ export const scenes: Scene[] = [
     name: 'dragged',
     async run(app, capture) {
       // From the handle at 07:00, along the track to about 09:00.
-      await app.page.mouse.move(326, 345);
+      await app.page.mouse.move(327, 299);
       await app.page.mouse.down();
-      await app.page.mouse.move(291, 406, { steps: 8 });
+      await app.page.mouse.move(291, 360, { steps: 8 });
       await app.page.mouse.up();
       await capture();
     },

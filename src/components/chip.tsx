@@ -6,7 +6,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const DEFAULT_MAX_WIDTH = 144;
+const DEFAULT_MAX_WIDTH = 132;
 
 interface ChipProps {
   label: string;

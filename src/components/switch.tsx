@@ -23,7 +23,10 @@ export function Switch({
   const playHaptic = use(HapticsContext);
   return (
     <NativeSwitch
-      aria-label={label}
+      accessible
+      // Unlike View, Switch passes its props to the native view without translating `aria-*`.
+      accessibilityLabel={label}
+      accessibilityState={{ checked: isOn }}
       value={isOn}
       disabled={isDisabled}
       onValueChange={(nextValue) => {

@@ -4,7 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, MOTION_MS, radii, SCREEN_MARGIN, spacing } from '../theme';
+import { colors, MOTION_MS, radii, spacing } from '../theme';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -61,14 +61,16 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    alignSelf: 'stretch',
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: SCREEN_MARGIN,
+    marginHorizontal: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.raised,
   },
-  message: { flexShrink: 1, paddingVertical: 14 },
+  message: { flex: 1, paddingVertical: 14 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
 import { Card } from '../../components/card';
@@ -24,9 +24,13 @@ import { DurationPicker } from './duration-picker';
 import { NapTimeline } from './nap-timeline';
 import { useNapSetup } from './use-nap-setup';
 
+/** On a shorter screen, the diagram would push "Wake me by" out of sight. */
+const MIN_TIMELINE_SCREEN_HEIGHT = 660;
+
 export function NapScreen(): ReactElement {
   const { now, setup, createSetup, change, toggleDeadline, pickDeadline } = useNapSetup();
   const { formatTime } = useTimeFormat();
+  const { height } = useWindowDimensions();
   const isSensorMissing = useReadiness('nap')?.isSensorAvailable === false;
   const { plannedSleepMin, deadlineAt } = setup;
   const isPlainTimer = setup.isPlainTimer || isSensorMissing;
@@ -78,10 +82,12 @@ export function NapScreen(): ReactElement {
           unitSize={22}
           style={styles.duration}
         />
-        <NapTimeline
-          isPlainTimer={isPlainTimer}
-          deadline={deadlineAt === null ? null : formatTime(deadlineAt)}
-        />
+        {height >= MIN_TIMELINE_SCREEN_HEIGHT && (
+          <NapTimeline
+            isPlainTimer={isPlainTimer}
+            deadline={deadlineAt === null ? null : formatTime(deadlineAt)}
+          />
+        )}
       </View>
       <DurationPicker
         durationMin={plannedSleepMin}
@@ -103,6 +109,6 @@ export function NapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: -spacing.md },
+  hero: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   duration: { textAlign: 'center', marginBottom: -spacing.sm },
 });

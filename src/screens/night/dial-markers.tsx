@@ -6,7 +6,8 @@ import { getPointAt, getTurnsAt } from '../../components/circle-geometry';
 import { HapticsContext } from '../../components/haptics-context';
 import { Icon } from '../../components/icon';
 import type { TimeOfDay } from '../../domain/time/local-time';
-import { DIAL_SIZE, getDialTime, getDialTurns, TRACK } from './dial-geometry';
+import { illustrationColors, radii } from '../../theme';
+import { DIAL_SIZE, getDialTime, getDialTurns, TRACK, TRACK_WIDTH } from './dial-geometry';
 
 const MARKER_SIZE = 56;
 
@@ -52,7 +53,9 @@ export function WakeHandle({
   return (
     <GestureDetector gesture={drag}>
       <View collapsable={false} style={[styles.marker, getMarkerPosition({ dialSize, time })]}>
-        <Icon name="alarm-clock" size={20} color="onAccent" />
+        <View style={[styles.knob, { width: (TRACK_WIDTH * dialSize) / DIAL_SIZE }]}>
+          <Icon name="alarm-clock" size={20} color="onAccent" />
+        </View>
       </View>
     </GestureDetector>
   );
@@ -65,6 +68,14 @@ function getMarkerPosition({ dialSize, time }: MarkerProps): ViewStyle {
 }
 
 const styles = StyleSheet.create({
+  // Opaque, so that it covers the bedtime marker when the two meet.
+  knob: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: illustrationColors.dawn,
+  },
   marker: {
     position: 'absolute',
     width: MARKER_SIZE,

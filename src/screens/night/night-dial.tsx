@@ -15,7 +15,7 @@ import { DialFace } from './dial-face';
 import { getDialTurns } from './dial-geometry';
 import { BedtimeMarker, WakeHandle } from './dial-markers';
 
-const MIN_SIZE = 250;
+const MIN_SIZE = 232;
 /** The dial's diameter, as a fraction of the screen's height. */
 const HEIGHT_RATIO = 0.365;
 

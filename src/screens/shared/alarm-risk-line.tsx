@@ -11,7 +11,7 @@ import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 const RISK_MESSAGES: Record<AlarmRisk, string> = {
   channelBlocked: 'Alarm notifications are turned off',
-  inexactAlarms: 'Alarms may ring late. Allow exact alarms',
+  inexactAlarms: 'May ring late. Allow exact alarms',
   lowBattery: 'Battery is low. Plug in your phone',
 };
 

@@ -84,3 +84,10 @@ describe('alarm risk', () => {
     expect(reminders).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 });
+
+test('a plain timer starts without the first-run guide', async () => {
+  const app = await renderApp({ seed: { settings: { hasSeenGuide: false } } });
+  await app.press('Plain timer', 'checkbox');
+  await app.press('Start');
+  expect(app.getPathname()).toBe('/session');
+});

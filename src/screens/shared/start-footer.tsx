@@ -88,5 +88,5 @@ export function StartFooter({
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.xs / 2 },
+  notes: { gap: spacing.xs / 2, marginHorizontal: -spacing.sm },
 });
