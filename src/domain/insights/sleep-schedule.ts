@@ -6,7 +6,7 @@ import { findTypicalMinuteOfDay, getMinuteOfDay, wrapMinuteOfDay } from './wall-
 
 export const RECENT_NIGHT_COUNT = 7;
 
-const AXIS_INTERVAL_COUNT = 3;
+const AXIS_INTERVAL_COUNT = 2;
 
 /**
  * Positions are minutes on one wall-clock axis that starts at a midnight, so they can exceed 1440:
@@ -25,7 +25,7 @@ export interface NightBar {
 export interface SleepSchedule {
   /** Oldest first. */
   bars: NightBar[];
-  /** Four evenly spaced whole hours; the first and the last enclose every bar. */
+  /** Three evenly spaced whole hours; the first and the last enclose every bar. */
   tickPositionsMin: number[];
   meanInBedMin: number;
   /** Null if the bedtimes or the wake times are scattered. */
@@ -92,12 +92,9 @@ function getSpanMin(bars: readonly NightBar[]): number {
 function listTickPositions(bars: readonly NightBar[]): number[] {
   const { startMin, endMin } = getExtent(bars);
   const startHour = Math.floor(startMin / 60);
-  const hourCount = Math.ceil(endMin / 60) - startHour;
-  const intervalHourCount = Math.ceil(hourCount / AXIS_INTERVAL_COUNT);
-  const spareHourCount = intervalHourCount * AXIS_INTERVAL_COUNT - hourCount;
-  const firstHour = startHour - Math.floor(spareHourCount / 2);
+  const intervalHourCount = Math.ceil((endMin / 60 - startHour) / AXIS_INTERVAL_COUNT);
   return Array.from(
     { length: AXIS_INTERVAL_COUNT + 1 },
-    (_, index) => 60 * (firstHour + index * intervalHourCount),
+    (_, index) => 60 * (startHour + index * intervalHourCount),
   );
 }

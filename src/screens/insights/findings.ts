@@ -4,7 +4,7 @@ import type { ImpactMetric } from '../../domain/insights/tag-impact';
 import type { PeriodDayCount, Trend, TrendMetric } from '../../domain/insights/trends';
 import { formatDifference, formatMetric, getShownDifference, roundMetric } from './format-metric';
 
-export type ComparedMetric = Exclude<Metric, 'asleepMin'>;
+type ComparedMetric = Exclude<Metric, 'asleepMin'>;
 
 export interface MetricComparison {
   metric: ComparedMetric;

@@ -31,6 +31,7 @@ function OverviewContent(): ReactElement {
   if (!report) return <LoadingState />;
   return (
     <>
+      <CircadianHintCard />
       {report.sessionCount === 0 && (
         <EmptyState
           title="Learn how you sleep best"
@@ -38,7 +39,6 @@ function OverviewContent(): ReactElement {
           action={{ label: 'Start a nap', onPress: () => router.navigate('/') }}
         />
       )}
-      <CircadianHintCard />
       <BestNapCard durations={report.napDurations} />
       <TypeInsights report={report} />
       <ScheduleCard schedule={report.sleepSchedule} nightCount={report.night.sessionCount} />

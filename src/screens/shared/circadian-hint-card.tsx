@@ -11,6 +11,8 @@ import { useCircadianHint } from '../../hooks/use-circadian-hint';
 import { useNow } from '../../hooks/use-now';
 import { useTimeFormat } from '../../hooks/use-time-format';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const REASONS: Record<CircadianHint['basis'], string> = {
   default: 'when energy often dips',
   typicalWakeTime: '6–8 h after you wake',
@@ -32,7 +34,7 @@ export function CircadianHintCard(): ReactElement | null {
 function HintCard({ hint }: { hint: CircadianHint }): ReactElement {
   const { formatTime } = useTimeFormat();
   const { timing, startAt, endAt } = getNextNapWindow(hint, useNow());
-  const range = `${formatTime(startAt)}–${formatTime(endAt)}`;
+  const range = `${formatTime(startAt)}–${formatTime(endAt)}`.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <Card isList accessible>
       <ListRow

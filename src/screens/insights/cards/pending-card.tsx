@@ -56,7 +56,8 @@ export function PendingCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Growing keeps the progress bars of adjacent cards level when one title wraps.
+  header: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
   status: { gap: 2 },
 });

@@ -13,7 +13,7 @@ import { InsightCard } from './insight-card';
 import { PendingCard } from './pending-card';
 
 /** At a font scale of 1. Two cards share a row where both fit. */
-const MIN_WIDTH = 160;
+const MIN_WIDTH = 154;
 
 interface TrendCardProps {
   metric: TrendMetric;

@@ -2,11 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/text';
-import { type ColorName, spacing } from '../../../theme';
+import { type ColorName, COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { useHasLargeText } from './use-has-large-text';
 
+/** Half a label's width, which centers the outer labels on the ends of the bars. */
+const AXIS_LABEL_OVERHANG = 16;
+
 /** At a font scale of 1. */
-export interface ColumnWidths {
+interface ColumnWidths {
   label: number;
   value: number;
 }
@@ -69,22 +72,40 @@ export function BarRow({
   );
 }
 
-/** Insets `children` to the width of the bars in rows with the same `columnWidths`. */
-export function BarAxis({
-  columnWidths,
-  children,
-}: Pick<BarRowProps, 'columnWidths' | 'children'>): ReactElement {
+interface BarAxisProps {
+  columnWidths: ColumnWidths;
+  /** From the start of the bars to their end, at equal intervals. */
+  labels: readonly string[];
+}
+
+/** The axis below rows that have the same `columnWidths`. */
+export function BarAxis({ columnWidths, labels }: BarAxisProps): ReactElement {
   const isStacked = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const margins = {
-    marginLeft: columnWidths.label * fontScale + spacing.sm,
-    marginRight: columnWidths.value * fontScale + spacing.sm,
+    marginLeft: (columnWidths.label - AXIS_LABEL_OVERHANG) * fontScale + spacing.sm,
+    marginRight: (columnWidths.value - AXIS_LABEL_OVERHANG) * fontScale + spacing.sm,
   };
-  return <View style={!isStacked && margins}>{children}</View>;
+  return (
+    <View style={[styles.axis, !isStacked && margins]}>
+      {labels.map((label, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          color="tertiary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          isTabular
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
   fill: { flex: 1 },
 });

@@ -8,7 +8,7 @@ const AXIS_OVERHANG = 10;
 /** Keeps a segment whose length is near zero visible. */
 const MIN_LENGTH = 0.02;
 
-export interface BarSegment {
+interface BarSegment {
   /** Fractions of the available width. */
   start: number;
   end: number;

@@ -2,7 +2,6 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/text';
 import type { NightBar, SleepSchedule } from '../../../domain/insights/sleep-schedule';
 import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
 import { formatDuration } from '../../../domain/time/format-duration';
@@ -10,12 +9,11 @@ import { formatDate } from '../../../domain/time/format-time';
 import { HOUR_MS } from '../../../domain/time/units';
 import { useNow } from '../../../hooks/use-now';
 import { useTimeFormat } from '../../../hooks/use-time-format';
-import { colors, COMPACT_FONT_SCALE, getTint, spacing } from '../../../theme';
+import { colors, getTint, spacing } from '../../../theme';
 import { Bar } from './bar';
 import { BarAxis, BarRow } from './bar-row';
 
 const COLUMN_WIDTHS = { label: 52, value: 76 };
-const TICK_LABEL_WIDTH = 60;
 
 /** One bar a night, from bedtime to wake time. The part before sleep onset is dim. */
 export function ScheduleChart({ schedule }: { schedule: SleepSchedule }): ReactElement {
@@ -72,31 +70,11 @@ export function ScheduleChart({ schedule }: { schedule: SleepSchedule }): ReactE
           </BarRow>
         );
       })}
-      <BarAxis columnWidths={COLUMN_WIDTHS}>
-        <View style={styles.ticks}>
-          {tickPositionsMin.map((positionMin) => (
-            <View key={positionMin} style={styles.tick}>
-              <Text
-                variant="caption"
-                color="tertiary"
-                align="center"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                style={styles.tickLabel}
-              >
-                {formatTick(positionMin)}
-              </Text>
-            </View>
-          ))}
-        </View>
-      </BarAxis>
+      <BarAxis columnWidths={COLUMN_WIDTHS} labels={tickPositionsMin.map(formatTick)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
-  ticks: { flexDirection: 'row', justifyContent: 'space-between' },
-  // A tick has no width of its own, so its label is centered on its position.
-  tick: { width: 0, alignItems: 'center' },
-  tickLabel: { width: TICK_LABEL_WIDTH },
 });
