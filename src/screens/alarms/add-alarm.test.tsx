@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import {
@@ -27,6 +27,8 @@ async function pickDate(app, date) {
   await app.press(/^Date/);
   await app.pickDate(date);
 }
+
+afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
 
 test('acceptance check 9: a labelled alarm for tomorrow is listed and rings once', async () => {
   const app = await openMoreOptions('07:00', await renderAlarmsTab({ now: '2027-01-12T23:00' }));
@@ -178,6 +180,15 @@ test('closing the form asks before discarding a typed label', async () => {
   await app.press('Keep editing');
 
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Gym');
+});
+
+test('closing the form asks before discarding a picked time', async () => {
+  const app = await renderAlarmsTab();
+  await openNewAlarm(app, '06:45');
+
+  await app.press('Close');
+
+  expect(screen.getByText('This alarm has not been set yet.')).toBeOnTheScreen();
 });
 
 test('the time is hidden while the keyboard is open, to keep the label visible', async () => {

@@ -9,11 +9,11 @@ import type { Alarm } from '../../domain/alarms/alarm';
 import { isRepeating } from '../../domain/alarms/alarm-schedule';
 import { formatAlarmDays } from '../../domain/alarms/format-alarm';
 import type { Instant } from '../../domain/time/units';
+import type { AlarmCommands } from '../../hooks/use-alarm-commands';
 import { useTimeFormat } from '../../hooks/use-time-format';
 import { colors, radii, spacing } from '../../theme';
 import { SkipRow } from './skip-row';
 import { SwipeToDelete } from './swipe-to-delete';
-import type { AlarmCommands } from './use-alarm-commands';
 
 interface AlarmCardProps {
   alarm: Alarm;

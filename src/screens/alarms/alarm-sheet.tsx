@@ -15,16 +15,18 @@ import { getLabelError } from '../../domain/alarms/alarm-draft';
 import { getNextOccurrence } from '../../domain/alarms/next-occurrence';
 import { formatTimeUntil } from '../../domain/time/format-duration';
 import { formatDay } from '../../domain/time/format-time';
+import { REFUSAL_MESSAGES } from '../../hooks/use-alarm-commands';
 import { useNow } from '../../hooks/use-now';
 import { useSave } from '../../hooks/use-save';
 import { spacing } from '../../theme';
-import { PAST_DATE_MESSAGE } from './alarm-messages';
 import { AlarmOptions } from './alarm-options';
 import { AlarmTimeField } from './alarm-time-field';
 import { SilentSwitchNote } from './silent-switch-note';
 
 interface AlarmSheetProps {
   initialDraft: AlarmDraft;
+  /** True when `initialDraft` already holds the user's input, so closing must be confirmed. */
+  hasInitialChanges: boolean;
   onSave: (draft: AlarmDraft) => Promise<void>;
   /** Given for a saved alarm, and omitted for a new one. */
   onDelete?: () => unknown;
@@ -33,6 +35,7 @@ interface AlarmSheetProps {
 
 export function AlarmSheet({
   initialDraft,
+  hasInitialChanges,
   onSave,
   onDelete,
   onClose,
@@ -44,12 +47,12 @@ export function AlarmSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { save, isSaving } = useSave(onSave);
   const occurrenceAt = getNextOccurrence(draft, now);
-  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const hasChanges = hasInitialChanges || JSON.stringify(draft) !== JSON.stringify(initialDraft);
 
   const footer = (
     <>
       {occurrenceAt === null ? (
-        <FieldError message={PAST_DATE_MESSAGE} />
+        <FieldError message={REFUSAL_MESSAGES.pastDate} />
       ) : (
         <Text variant="secondary" color="secondary" align="center">
           {formatDay(occurrenceAt, now)}, in {formatTimeUntil(occurrenceAt, now)}

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { TabHeader } from '../../components/tab-header';
 import { getNextAlarmAt, sortAlarms } from '../../domain/alarms/alarm-list';
+import { useAlarmCommands } from '../../hooks/use-alarm-commands';
 import { useNow } from '../../hooks/use-now';
 import { useRuntimeState } from '../../hooks/use-runtime-state';
 import { AlarmRiskLine } from '../shared/alarm-risk-line';
@@ -13,7 +14,6 @@ import { AlarmCard } from './alarm-card';
 import { NextAlarmLine } from './next-alarm-line';
 import { NotificationsOffCard } from './notifications-off-card';
 import { SilentSwitchNote } from './silent-switch-note';
-import { useAlarmCommands } from './use-alarm-commands';
 import { useAlarmEditor } from './use-alarm-editor';
 
 export function AlarmsScreen(): ReactElement {

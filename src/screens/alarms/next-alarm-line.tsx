@@ -11,9 +11,11 @@ interface NextAlarmLineProps {
 
 export function NextAlarmLine({ nextAlarmAt, now }: NextAlarmLineProps): ReactElement {
   if (nextAlarmAt === null) return <Text color="secondary">All alarms are off</Text>;
+  // Non-breaking spaces keep the duration on one line when large text wraps.
+  const timeLeft = formatTimeUntil(nextAlarmAt, now).replaceAll(' ', '\u00A0');
   return (
     <Text color="secondary">
-      Next alarm in <Text color="nap">{formatTimeUntil(nextAlarmAt, now)}</Text>
+      Next alarm in <Text color="nap">{timeLeft}</Text>
     </Text>
   );
 }

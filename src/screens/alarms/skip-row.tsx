@@ -39,6 +39,7 @@ export function SkipRow({
         label={buttonLabel}
         accessibilityLabel={`${buttonLabel}, ${alarmName}`}
         variant="text"
+        color="primary"
         haptic="selection"
         onPress={() => onChange(!isSkipped)}
       />

@@ -4,19 +4,18 @@ import { type Alarm, type AlarmDraft, MAX_ALARM_COUNT } from '../../domain/alarm
 import { createAlarmDraft } from '../../domain/alarms/alarm-draft';
 import type { TimeOfDay } from '../../domain/time/local-time';
 import { showErrorToast } from '../../hooks/show-toast';
+import { type AlarmCommands, REFUSAL_MESSAGES } from '../../hooks/use-alarm-commands';
 import { useServices } from '../../hooks/use-services';
 import { useDateTimePicker } from '../shared/use-date-time-picker';
-import { ALARM_LIMIT_MESSAGE } from './alarm-messages';
 import { AlarmSheet } from './alarm-sheet';
 import { createTimeRequest } from './time-request';
-import type { AlarmCommands } from './use-alarm-commands';
 
 const DEFAULT_TIME: TimeOfDay = { hour: 7, minute: 0 };
 
 interface EditTarget {
   initialDraft: AlarmDraft;
   /** Undefined for a new alarm. */
-  alarm?: Alarm;
+  alarmId?: string;
 }
 
 interface AlarmEditor {
@@ -29,7 +28,8 @@ export function useAlarmEditor(alarms: readonly Alarm[], commands: AlarmCommands
   const { dateTimePicker } = useServices();
   const { openPicker } = useDateTimePicker();
   const [target, setTarget] = useState<EditTarget | null>(null);
-  const alarm = target?.alarm;
+  const alarm = alarms.find(({ id }) => id === target?.alarmId);
+  const isPickerInline = dateTimePicker.presentation === 'inline';
 
   function openNewAlarm(time: TimeOfDay): void {
     setTarget({ initialDraft: createAlarmDraft(time) });
@@ -37,8 +37,8 @@ export function useAlarmEditor(alarms: readonly Alarm[], commands: AlarmCommands
 
   /** An inline picker is part of the sheet. A dialog comes before it. */
   function addAlarm(): void {
-    if (alarms.length >= MAX_ALARM_COUNT) showErrorToast(ALARM_LIMIT_MESSAGE);
-    else if (dateTimePicker.presentation === 'inline') openNewAlarm(DEFAULT_TIME);
+    if (alarms.length >= MAX_ALARM_COUNT) showErrorToast(REFUSAL_MESSAGES.limitReached);
+    else if (isPickerInline) openNewAlarm(DEFAULT_TIME);
     else openPicker(createTimeRequest(DEFAULT_TIME, openNewAlarm));
   }
 
@@ -48,10 +48,11 @@ export function useAlarmEditor(alarms: readonly Alarm[], commands: AlarmCommands
 
   return {
     addAlarm,
-    editAlarm: (editedAlarm) => setTarget({ initialDraft: editedAlarm, alarm: editedAlarm }),
+    editAlarm: (editedAlarm) => setTarget({ initialDraft: editedAlarm, alarmId: editedAlarm.id }),
     editorSheet: target && (
       <AlarmSheet
         initialDraft={target.initialDraft}
+        hasInitialChanges={!alarm && !isPickerInline}
         onSave={(draft) => closeIfSaved(commands.saveAlarm(draft, alarm?.id))}
         onDelete={alarm && (() => closeIfSaved(commands.deleteAlarm(alarm)))}
         onClose={() => setTarget(null)}

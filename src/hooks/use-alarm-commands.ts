@@ -1,10 +1,13 @@
-import type { Alarm, AlarmDraft } from '../../domain/alarms/alarm';
-import { formatTimeUntil } from '../../domain/time/format-duration';
-import { showErrorToast, showToast } from '../../hooks/show-toast';
-import { useServices } from '../../hooks/use-services';
-import { ALARM_LIMIT_MESSAGE, PAST_DATE_MESSAGE } from './alarm-messages';
+import { type Alarm, type AlarmDraft, MAX_ALARM_COUNT } from '../domain/alarms/alarm';
+import { formatTimeUntil } from '../domain/time/format-duration';
+import type { SaveAlarmResult } from '../services/alarm-service';
+import { showErrorToast, showToast } from './show-toast';
+import { useServices } from './use-services';
 
-const REFUSAL_MESSAGES = { pastDate: PAST_DATE_MESSAGE, limitReached: ALARM_LIMIT_MESSAGE };
+export const REFUSAL_MESSAGES = {
+  pastDate: 'That time has passed. Pick a later time or date.',
+  limitReached: `You can have up to ${MAX_ALARM_COUNT} alarms. Delete one first.`,
+};
 
 /** Each command reports its outcome to the user, and resolves to whether the change was saved. */
 export interface AlarmCommands {
@@ -17,21 +20,20 @@ export interface AlarmCommands {
 /** `onBlocked` is called when an alarm was switched on but cannot ring while the app is closed. */
 export function useAlarmCommands(onBlocked: () => void): AlarmCommands {
   const { alarms, clock, readiness, runtime } = useServices();
-  type SaveResult = Awaited<ReturnType<typeof alarms.save>>;
 
   function showNextOccurrence({ nextOccurrenceAt }: Alarm): void {
     if (nextOccurrenceAt === null) return;
     showToast(`Rings in ${formatTimeUntil(nextOccurrenceAt, clock.getNow())}`);
   }
 
-  function reportResult(result: SaveResult): boolean {
+  function reportResult(result: SaveAlarmResult): boolean {
     if (result.status === 'saved') showNextOccurrence(result.alarm);
     else showErrorToast(REFUSAL_MESSAGES[result.status]);
     return result.status === 'saved';
   }
 
   /** Asks for the permission first, because iOS refuses to schedule without it. */
-  async function writeWithPermission(write: () => Promise<SaveResult>): Promise<boolean> {
+  async function writeWithPermission(write: () => Promise<SaveAlarmResult>): Promise<boolean> {
     const isPermissionGranted = await readiness.requestPermission();
     const result = await write();
     const isBlocked = !isPermissionGranted || runtime.getState().hasSchedulingFailed;
