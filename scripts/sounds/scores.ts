@@ -1,6 +1,6 @@
 import type { SoundId } from '../../src/domain/alarms/sounds';
 
-export interface Overtone {
+interface Overtone {
   /** A multiple of the note's frequency. */
   ratio: number;
   amplitude: number;
