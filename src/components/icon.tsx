@@ -20,10 +20,8 @@ import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
@@ -64,10 +62,8 @@ const ICONS = {
   pencil: Pencil,
   play: Play,
   plus: Plus,
-  repeat: Repeat,
   settings: Settings,
   'shield-check': ShieldCheck,
-  'skip-forward': SkipForward,
   smartphone: Smartphone,
   star: Star,
   sun: Sun,

@@ -22,7 +22,7 @@ function ToastCard({ type, text1, props: { onUndo }, hide }: ToastCardProps): Re
         size={20}
         color={isError ? 'negative' : 'nap'}
       />
-      <Text role="alert" style={styles.message}>
+      <Text role="alert" onPress={() => hide()} style={styles.message}>
         {text1}
       </Text>
       {onUndo && (

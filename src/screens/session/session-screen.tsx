@@ -13,15 +13,16 @@ import { useFade } from './use-fade';
 
 export function SessionScreen(): ReactElement | null {
   const phase = useRuntimeState(({ session }) => session && getSessionPhase(session));
-  // Unmounting beneath the ringing screen brings the controls back after Stop or Snooze.
   const isFocused = useIsFocused();
-  return phase && isFocused ? <FadingSession phase={phase} /> : null;
+  useAnnouncement(isFocused ? phase && PHASE_LABELS[phase] : null);
+  // Snooze brings the controls back. Stopping a regular alarm leaves the screen faded, so that a
+  // double tap on Stop cannot reach "I'm awake".
+  return phase && <FadingSession key={phase === 'snoozed' ? 'snooze' : 'sleep'} phase={phase} />;
 }
 
 function FadingSession({ phase }: { phase: SessionPhase }): ReactElement {
   const { isFaded, showControls } = useFade();
   useBackHandler(true, showControls);
-  useAnnouncement(PHASE_LABELS[phase]);
 
   if (isFaded) return <FadedView phase={phase} onPress={showControls} />;
   return (

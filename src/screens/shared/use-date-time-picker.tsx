@@ -7,7 +7,7 @@ import { useServices } from '../../hooks/use-services';
 import { useTimeFormat } from '../../hooks/use-time-format';
 import type { Accent } from '../../theme';
 
-interface PickerRequest {
+export interface PickerRequest {
   title: string;
   mode: 'time' | 'date';
   initialAt: Instant;
