@@ -1,7 +1,5 @@
 import { getTimeOfDay, type TimeOfDay } from '../../domain/time/local-time';
-import type { useDateTimePicker } from '../shared/use-date-time-picker';
-
-type PickerRequest = Parameters<ReturnType<typeof useDateTimePicker>['openPicker']>[0];
+import type { PickerRequest } from '../shared/use-date-time-picker';
 
 /** `time` on a day with no daylight saving change, on which a picker can show every time. */
 export function toPickerDate({ hour, minute }: TimeOfDay): Date {
