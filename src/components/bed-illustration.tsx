@@ -41,7 +41,7 @@ export function BedIllustration({ height, accent = 'nap' }: BedIllustrationProps
         </RadialGradient>
         <LinearGradient id={fadeId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-          <Stop offset={0.95} stopColor={colors.background} />
+          <Stop offset={0.48} stopColor={colors.background} />
         </LinearGradient>
       </Defs>
 
@@ -63,7 +63,8 @@ export function BedIllustration({ height, accent = 'nap' }: BedIllustrationProps
         <Path d={BLANKET_EDGE} fill="none" stroke={colors.tertiary} />
         <Path d={BLANKET_FOLD} fill="none" stroke={colors.outline} />
       </G>
-      <Rect y={126} width={WIDTH} height={HEIGHT - 126} fill={`url(#${fadeId})`} />
+      {/* It extends past the view box, so that no edge of the mattress shows below it. */}
+      <Rect y={126} width={WIDTH} height={100} fill={`url(#${fadeId})`} />
 
       <G
         transform={`translate(${PHONE.x} ${PHONE.y})`}

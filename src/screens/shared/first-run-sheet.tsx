@@ -8,20 +8,14 @@ import { ListRow } from '../../components/list-row';
 import { Sheet } from '../../components/sheet';
 import type { SessionType } from '../../domain/sessions/session';
 import { useReadiness } from '../../hooks/use-readiness';
+import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
-import { useUpdateSettings } from '../../hooks/use-settings';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.19;
+const ILLUSTRATION_HEIGHT_SHARE = 0.21;
 
-const STILLNESS_TEXTS: Record<SessionType, { title: string; subtitle: string }> = {
-  nap: {
-    title: 'The countdown starts when you’re still',
-    subtitle: 'Lying still counts as sleep. If you aren’t asleep yet, tap “I’m awake”.',
-  },
-  night: {
-    title: 'Sleep is counted once you’re still',
-    subtitle: 'For a nap, that’s when the countdown starts. Not asleep yet? Tap “I’m awake”.',
-  },
+const STILLNESS_TITLES: Record<SessionType, string> = {
+  nap: 'The countdown starts when you’re still',
+  night: 'Sleep counts from when you’re still',
 };
 
 interface FirstRunSheetProps {
@@ -39,16 +33,18 @@ export function FirstRunSheet({
   onContinue,
   onClose,
 }: FirstRunSheetProps): ReactElement {
-  const { readiness: readinessService } = useServices();
+  const services = useServices();
   const readiness = useReadiness(sessionType);
-  const { save } = useUpdateSettings();
   const { height } = useWindowDimensions();
   const isPromptDue = readiness && !readiness.isPermissionGranted && !readiness.isPermissionDenied;
 
-  async function finishGuide(): Promise<void> {
-    await readinessService.requestPermission();
-    if (await save({ hasSeenGuide: true })) await onContinue();
-  }
+  const { save: finishGuide } = useSave(
+    async () => {
+      await services.readiness.requestPermission();
+      await services.settings.update({ hasSeenGuide: true });
+    },
+    { onSuccess: onContinue },
+  );
 
   return (
     <Sheet
@@ -59,7 +55,7 @@ export function FirstRunSheet({
         <Button
           label={isPromptDue ? 'Continue' : 'Got it, start'}
           variant={sessionType === 'night' ? 'night' : 'primary'}
-          onPress={finishGuide}
+          onPress={() => finishGuide()}
         />
       }
     >
@@ -69,14 +65,19 @@ export function FirstRunSheet({
           icon="smartphone"
           iconColor={sessionType}
           title="Phone on the mattress beside you"
-          subtitle="Keep it uncovered, with the screen on. It dims by itself."
+          subtitle="Uncovered, screen on. Not on a nightstand."
         />
-        <ListRow icon="timer" iconColor={sessionType} {...STILLNESS_TEXTS[sessionType]} />
+        <ListRow
+          icon="timer"
+          iconColor={sessionType}
+          title={STILLNESS_TITLES[sessionType]}
+          subtitle="Still, but not asleep yet? Tap “I’m awake”."
+        />
         <ListRow
           icon="bell"
           iconColor={sessionType}
           title={isPromptDue ? 'Next, allow notifications' : 'Notifications back up the alarm'}
-          subtitle="They ring if the app gets closed, and are used only for your alarms and sessions."
+          subtitle="They ring your alarm if the app gets closed."
         />
       </View>
       {readiness?.isSensorAvailable && (
