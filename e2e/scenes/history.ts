@@ -19,6 +19,7 @@ export const scenes: Scene[] = [
     async run(app, capture) {
       await app.press('History', 'radio');
       await capture();
+      await capture('scrolled', { scrollTo: 'end' });
       await app.press(/^Filter by tag/);
       await capture('tag-sheet');
       await app.press(LONG_TAG_NAME, 'radio');
@@ -47,6 +48,9 @@ export const scenes: Scene[] = [
       await app.setOptions({ databaseFault: 'unavailable' });
       await app.press('Naps', 'radio');
       await capture('error');
+      await app.setOptions({ databaseFault: 'stalled' });
+      await app.press('All', 'radio');
+      await capture('loading');
     },
   },
 ];

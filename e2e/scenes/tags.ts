@@ -28,6 +28,9 @@ export const scenes: Scene[] = [
       await app.fill('Tag name', 'COFFEE');
       await app.press('Save');
       await capture('merge');
+      await app.setOptions({ databaseFault: 'failingWrites' });
+      await app.press('Merge');
+      await capture('failed-save');
     },
   },
 ];

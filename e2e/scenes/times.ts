@@ -22,6 +22,10 @@ export const scenes: Scene[] = [
       await app.press('Night', 'radio');
       await app.press('Save');
       await capture('overlap');
+      await app.press('Nap', 'radio');
+      await app.setOptions({ databaseFault: 'failingWrites' });
+      await app.press('Save');
+      await capture('failed-save');
     },
   },
   {

@@ -30,6 +30,7 @@ export function DurationHero({ durationMin, caption }: DurationHeroProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-  numeral: { height: 78 },
+
+  numeral: { height: NUMERAL_SIZE + 10 },
   caption: { fontFamily: fonts.light, fontSize: UNIT_SIZE, lineHeight: 26 },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { MoodFace } from '../../components/mood-face';
@@ -18,6 +18,8 @@ import type { TimeFormat } from '../../hooks/use-time-format';
 import { COMPACT_FONT_SCALE, getTint, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
 const FACE_SIZE = 28;
+/** The largest at which a word of the title fits between the badge and the face. */
+const MAX_FONT_SCALE = 1.6;
 
 interface HistoryRowProps extends HistoryEntry {
   /** The name of the session's day, such as "Today". */
@@ -33,6 +35,7 @@ export const HistoryRow = memo(function HistoryRow({
   isFirstOfDay,
   timeFormat,
 }: HistoryRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { id, type, mood, startedAt, endedAt } = session;
   const formatTime = (instant: Instant): string =>
     timeFormat.formatTime(instant, getZoneOffsetMin(instant, getSessionZone(session)));
@@ -46,7 +49,13 @@ export const HistoryRow = memo(function HistoryRow({
   return (
     <View>
       {isFirstOfDay && (
-        <Text role="heading" variant="secondary" color="secondary" style={styles.day}>
+        <Text
+          role="heading"
+          variant="secondary"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.day}
+        >
           {day}
         </Text>
       )}
@@ -60,14 +69,14 @@ export const HistoryRow = memo(function HistoryRow({
             <Icon name={type === 'nap' ? 'sun' : 'moon'} size={20} color={type} />
           </View>
           <View style={styles.texts}>
-            <Text variant="heading" maxFontSizeMultiplier={1.6}>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </Text>
             <Text
               variant="secondary"
               color="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.6}
+              numberOfLines={fontScale > COMPACT_FONT_SCALE ? 2 : 1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {tags ? `${time} · ${tags}` : time}
             </Text>

@@ -28,13 +28,13 @@ export function summarizeMovement(
   ]);
 }
 
-/** The legend of the marks that the chart does not label. Empty if it has none. */
-export function describeMarks({ unknownIntervals, awakenings }: Movement): string {
-  return joinSentences([
-    awakenings.length > 0 && 'Dots mark awakenings.',
-    unknownIntervals.length > 0 &&
-      `Hatched: no data for ${formatDuration(sumDurationMin(unknownIntervals))}.`,
-  ]);
+/** The legend's lines, one for each kind of mark that the chart has and does not label. */
+export function describeMarks({ unknownIntervals, awakenings }: Movement): string[] {
+  const unknownMin = sumDurationMin(unknownIntervals);
+  return [
+    ...(awakenings.length > 0 ? ['Dots mark awakenings.'] : []),
+    ...(unknownMin > 0 ? [`Hatched: no data for ${formatDuration(unknownMin)}.`] : []),
+  ];
 }
 
 /** The readout for the bin under the finger, such as "02:15 · Moved for 3 min". */

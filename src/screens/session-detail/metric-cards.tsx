@@ -12,6 +12,8 @@ import { formatDuration } from '../../domain/time/format-duration';
 import { type ColorName, spacing } from '../../theme';
 
 const MIN_CARD_WIDTH = 130;
+/** Below this, the longest title fits on one line only in the smaller size. */
+const MIN_WIDE_WINDOW_WIDTH = 350;
 const NO_VALUE = '–';
 
 interface Metric {
@@ -33,7 +35,7 @@ export function MetricCards({
   usualLatencyMin,
   awakenings,
 }: MetricCardsProps): ReactElement | null {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   if (session.latencyMin === null && session.efficiency === null) return null;
   const metrics = [
     getLatencyMetric(session, usualLatencyMin),
@@ -49,11 +51,11 @@ export function MetricCards({
           aria-label={[title, value, caption].filter((text) => text !== NO_VALUE).join(', ')}
           style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }]}
         >
-          <Text variant="secondary" color="secondary">
+          <Text variant={width < MIN_WIDE_WINDOW_WIDTH ? 'caption' : 'secondary'} color="secondary">
             {title}
           </Text>
           <Numeral text={value} size={34} />
-          <Text variant="caption" color={captionColor}>
+          <Text variant="caption" color={captionColor} style={styles.caption}>
             {caption}
           </Text>
         </Card>
@@ -101,5 +103,6 @@ function getInBedMetric(session: CompletedSession): Metric {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { flexGrow: 1, flexShrink: 1, gap: 2, justifyContent: 'space-between' },
+  card: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  caption: { marginTop: 'auto' },
 });

@@ -44,7 +44,7 @@ export function MovementCard({ session, epochs, awakenings }: MovementCardProps)
   );
   const { startedAt, onsetAt, wokeAt } = session;
   const getX = (instant: Instant): number => ((instant - startedAt) / (wokeAt - startedAt)) * width;
-  const legend = describeMarks(movement);
+  const legend = describeMarks(movement).join('\n');
 
   function selectBin({ nativeEvent }: GestureResponderEvent): void {
     const x = Math.min(nativeEvent.locationX, width);

@@ -12,6 +12,8 @@ import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { CardHeader } from './card-header';
 
 const NARROW_WINDOW_WIDTH = 375;
+/** The largest at which "12:30 AM" fits half of the narrowest card. */
+const MAX_TIME_FONT_SCALE = 1.6;
 
 interface TimesCardProps {
   session: CompletedSession;
@@ -50,7 +52,7 @@ export function TimesCard({ session, onCorrect }: TimesCardProps): ReactElement 
             <Text variant="caption" color="tertiary">
               {label}
             </Text>
-            <Text variant="label" isTabular maxFontSizeMultiplier={1.6}>
+            <Text variant="label" isTabular maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
               {instant === null ? '–' : formatTime(instant)}
             </Text>
           </View>

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.chip,
     backgroundColor: colors.divider,
   },
