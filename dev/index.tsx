@@ -11,18 +11,18 @@ import { DevMenuHandle } from './menu/dev-menu-handle';
 const { automationDefaults } = window;
 const phone = createDevPhone(automationDefaults);
 
-function InteractiveApp(): ReactElement {
+function DevApp(): ReactElement {
   return (
     <>
       <App services={phone.services} />
-      <DevMenuHandle phone={phone} />
+      {!automationDefaults && <DevMenuHandle phone={phone} />}
     </>
   );
 }
 
-function AutomatedApp(): ReactElement {
-  return <App services={phone.services} />;
+function mountApp(): void {
+  registerRootComponent(DevApp);
 }
 
-if (automationDefaults) installDevControls(phone, () => registerRootComponent(AutomatedApp));
-else registerRootComponent(InteractiveApp);
+if (automationDefaults) installDevControls(phone, mountApp);
+else mountApp();

@@ -18,7 +18,12 @@
         background: #000;
       }
       #root {
+        position: relative;
         display: flex;
+        max-width: 430px;
+        margin: 0 auto;
+        overflow: hidden;
+        outline: 1px solid #1e1e25;
       }
       /* A phone has no permanent scroll bars and no focus ring around a text field. */
       * {
@@ -40,6 +45,7 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         width: 27px !important;
         height: 27px !important;
+        top: 2px !important;
         left: 2px !important;
         margin: 0 !important;
         box-shadow: none !important;
@@ -50,6 +56,11 @@
       }
     </style>
     <script>
+      // In a wide window the app gets a phone-sized column, and must measure that column.
+      Object.defineProperty(visualViewport, 'width', {
+        get: () => document.getElementById('root').clientWidth,
+      });
+
       // A browser rejects playback that starts before the first click or stops while it loads,
       // and expo-audio leaves that promise unhandled.
       addEventListener('unhandledrejection', (event) => {

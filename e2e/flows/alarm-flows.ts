@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { expectText, type Flow } from './flow';
+import type { Flow } from './flow';
 
 export const alarmFlows: Flow[] = [
   {

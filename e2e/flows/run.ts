@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 
 import { launchApp } from '../support/app-driver';
-import { type Preview, startPreview } from '../support/preview';
+import { BUNDLE_TIMEOUT_MS, type Preview, startPreview } from '../support/preview';
 import { alarmFlows } from './alarm-flows';
 import { dataFlows } from './data-flows';
 import { sessionFlows } from './session-flows';
@@ -38,6 +38,20 @@ for (const [index, flow] of [...sessionFlows, ...alarmFlows, ...dataFlows].entri
     }
   });
 }
+
+test('without automation, the dev entry starts empty and its menu loads sample data', async () => {
+  const context = await preview!.browser.newContext();
+  await preview!.pinBundles(context);
+  const page = await context.newPage();
+  await page.goto(`${preview!.url}/insights`, { timeout: BUNDLE_TIMEOUT_MS });
+  await page.getByRole('button', { name: 'Start a nap' }).waitFor();
+
+  await page.getByRole('button', { name: 'Developer menu' }).click();
+  await page.getByRole('button', { name: 'A month' }).click();
+
+  await page.getByText(/^Based on \d+ naps and \d+ nights$/).waitFor();
+  await context.close();
+});
 
 test('a request to another server is blocked and recorded as a problem', async (context) => {
   const handleRequest = context.mock.fn<RequestListener>((_, response) => response.end());
