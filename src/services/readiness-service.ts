@@ -9,6 +9,11 @@ const LOW_BATTERY_LEVELS: Record<SessionType, number> = { nap: 0.2, night: 0.5 }
 
 export type AlarmRisk = SchedulerRestriction | 'lowBattery';
 
+export interface BlockOptions {
+  /** "Continue with the app open": proceeds although the OS will not ring. */
+  shouldIgnoreBlock?: boolean;
+}
+
 export interface Readiness {
   isPermissionGranted: boolean;
   isPermissionDenied: boolean;

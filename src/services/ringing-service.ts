@@ -1,6 +1,6 @@
 import { stopOccurrence } from '../domain/alarms/alarm-schedule';
 import { SECOND_MS } from '../domain/time/units';
-import type { ReadinessService } from './readiness-service';
+import type { BlockOptions, ReadinessService } from './readiness-service';
 import type { Runtime } from './runtime/runtime';
 import type { SessionEvent } from './runtime/session-machine';
 
@@ -12,7 +12,7 @@ export interface RingingService {
   /** Snoozes a ringing night, and stops whatever rings with it. */
   snooze(): Promise<void>;
   /** Rings through the OS after `TEST_ALARM_DELAY_MS`. */
-  startTestAlarm(): Promise<'scheduled' | 'blocked'>;
+  startTestAlarm(options?: BlockOptions): Promise<'scheduled' | 'blocked'>;
   cancelTestAlarm(): Promise<void>;
 }
 
@@ -44,10 +44,10 @@ export function createRingingService({ readiness, runtime }: Dependencies): Ring
   return {
     stop: () => endRing({ type: 'alarm.stopped' }),
     snooze: () => endRing({ type: 'alarm.snoozed' }),
-    async startTestAlarm() {
-      if (!(await readiness.requestPermission())) return 'blocked';
+    async startTestAlarm({ shouldIgnoreBlock = false } = {}) {
+      if (!shouldIgnoreBlock && !(await readiness.requestPermission())) return 'blocked';
       await runtime.update((_, now) => ({ state: { testAlarmAt: now + TEST_ALARM_DELAY_MS } }));
-      if (!runtime.getState().hasSchedulingFailed) return 'scheduled';
+      if (shouldIgnoreBlock || !runtime.getState().hasSchedulingFailed) return 'scheduled';
       await cancelTestAlarm();
       return 'blocked';
     },

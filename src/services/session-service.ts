@@ -12,7 +12,7 @@ import {
 import type { Settings } from '../domain/settings/settings';
 import { getTimeOfDay } from '../domain/time/local-time';
 import type { Adapters } from '../ports/adapters';
-import type { ReadinessService } from './readiness-service';
+import type { BlockOptions, ReadinessService } from './readiness-service';
 import type { Runtime } from './runtime/runtime';
 import type { SessionEvent } from './runtime/session-machine';
 import type { Storage } from './storage';
@@ -20,14 +20,9 @@ import type { Storage } from './storage';
 /** `blocked`: the notification permission is missing, or the OS refused to schedule the alarm. */
 export type StartResult = 'started' | 'alreadyRunning' | 'blocked' | DeadlineError;
 
-interface StartOptions {
-  /** "Continue with the app open". */
-  shouldIgnoreBlock?: boolean;
-}
-
 export interface SessionService {
   /** Rejects, and starts nothing, when the session cannot be saved. */
-  start(setup: SessionSetup, options?: StartOptions): Promise<StartResult>;
+  start(setup: SessionSetup, options?: BlockOptions): Promise<StartResult>;
   /** "I'm awake". */
   restartDetection(): Promise<void>;
   end(): Promise<void>;
@@ -52,7 +47,7 @@ export function createSessionService({
 }: Dependencies): SessionService {
   async function start(
     setup: SessionSetup,
-    { shouldIgnoreBlock = false }: StartOptions = {},
+    { shouldIgnoreBlock = false }: BlockOptions = {},
   ): Promise<StartResult> {
     if (runtime.getState().session) return 'alreadyRunning';
     if (setup.type === 'nap') plannedSleepSchema.validateSync(setup.plannedSleepMin);
