@@ -102,7 +102,7 @@ export function createDevPhone(defaults: DevPhoneDefaults = {}): DevPhone {
     sqlite: faultySqlite,
   };
   const services = createServices(adapters);
-  services.runtime.subscribe(() => (runtimeState = services.runtime.getState()));
+  services.runtime.stateActor.subscribe(({ context }) => (runtimeState = context));
 
   /** The fade waits for the person who is watching, so acceleration does not shorten it. */
   function setScreenTimer(callback: () => void, delayMs: number): () => void {

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useSelector } from '@xstate/react';
 
 import type { RuntimeState } from '../services/runtime/runtime-state';
 import { useServices } from './use-services';
@@ -9,5 +9,5 @@ import { useServices } from './use-services';
  */
 export function useRuntimeState<Value>(select: (state: RuntimeState) => Value): Value {
   const { runtime } = useServices();
-  return useSyncExternalStore(runtime.subscribe, () => select(runtime.getState()));
+  return useSelector(runtime.stateActor, ({ context }) => select(context));
 }

@@ -23,7 +23,7 @@ export interface Services
     LaunchService,
     Pick<Adapters, 'clock' | 'dateTimePicker' | 'haptics' | 'lifecycle' | 'locale'> {
   platform: AlarmPlatform;
-  runtime: Pick<Runtime, 'getState' | 'subscribe' | 'subscribeToSaveFailures'>;
+  runtime: Pick<Runtime, 'getState' | 'stateActor' | 'subscribeToSaveFailures'>;
   storage: Storage;
 
   alarms: AlarmService;

@@ -87,7 +87,7 @@ export function createPlacementService({
       clock.setTimer(beginTurning, turning.startedAt - startedAt),
       clock.setTimer(complete, turning.endedAt - startedAt),
       lifecycle.subscribe(checkInterruption),
-      runtime.subscribe(checkInterruption),
+      runtime.stateActor.subscribe(checkInterruption).unsubscribe,
       () => setScreenAwake(false),
     ];
     setScreenAwake(true);

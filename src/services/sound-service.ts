@@ -81,8 +81,7 @@ export function createSoundService({
     return permission !== 'granted' || restrictions.length > 0;
   }
 
-  runtime.subscribe(() => {
-    const { ring } = runtime.getState();
+  runtime.stateActor.subscribe(({ context: { ring } }) => {
     if (isRinging !== (ring !== null)) {
       isRinging = ring !== null;
       ringVisibleAt = null;

@@ -18,8 +18,7 @@ export function syncDevice(
     isRunning ? foregroundService.start() : foregroundService.stop(),
   );
 
-  runtime.subscribe(() => {
-    const state = runtime.getState();
+  runtime.stateActor.subscribe(({ context: state }) => {
     const isInForeground = lifecycle.isInForeground();
     setDisplayMode(isInForeground ? getDisplayMode(state) : 'normal');
     const needsService = state.session?.source === 'sensor';

@@ -1,3 +1,5 @@
+import { type ActorRefFrom, createActor, fromTransition } from 'xstate';
+
 import type { Alarm } from '../../domain/alarms/alarm';
 import type { Ring } from '../../domain/alarms/ring';
 import type { Session } from '../../domain/sessions/session';
@@ -28,3 +30,15 @@ export const INITIAL_RUNTIME_STATE: RuntimeState = {
   unratedSessionId: INITIAL_DEVICE_STATE.unratedSessionId,
   testAlarmAt: INITIAL_DEVICE_STATE.testAlarmAt,
 };
+
+const stateLogic = fromTransition(
+  (_previous: RuntimeState, event: { type: 'state.published'; state: RuntimeState }) => event.state,
+  INITIAL_RUNTIME_STATE,
+);
+
+/** Its context is the state after the latest complete update. */
+export type StateActor = ActorRefFrom<typeof stateLogic>;
+
+export function startStateActor(): StateActor {
+  return createActor(stateLogic).start();
+}

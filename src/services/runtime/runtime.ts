@@ -17,7 +17,12 @@ import {
 } from './collect-changes';
 import { loadStoredState } from './load-stored-state';
 import { createMovementMeter, type MovementMeter } from './movement-meter';
-import { INITIAL_RUNTIME_STATE, type RuntimeState } from './runtime-state';
+import {
+  INITIAL_RUNTIME_STATE,
+  type RuntimeState,
+  startStateActor,
+  type StateActor,
+} from './runtime-state';
 import type { SessionEvent } from './session-machine';
 import { type SessionRunner, startSessionRunner } from './session-runner';
 
@@ -39,7 +44,8 @@ export interface Proposal {
 /** Holds the state in memory, and carries each change to the database and to the OS. */
 export interface Runtime extends Omit<AlarmReconciler, 'reconcileAlarms'> {
   getState(): RuntimeState;
-  subscribe(listener: () => void): () => void;
+  /** Publishes the state to screens and to the services that follow it. */
+  stateActor: StateActor;
   /** Calls `listener` at the first of consecutive failures to store a change. */
   subscribeToSaveFailures(listener: () => void): () => void;
   subscribeToMovement: MovementMeter['subscribe'];
@@ -65,7 +71,7 @@ export interface Runtime extends Omit<AlarmReconciler, 'reconcileAlarms'> {
 
 export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
   const { clock } = adapters;
-  const stateChanges = createEmitter();
+  const stateActor = startStateActor();
   const saveFailures = createEmitter();
   const movementMeter = createMovementMeter();
   const enqueue = createTaskQueue();
@@ -142,7 +148,7 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
     const recordOptions = isCommand ? { shouldJournalFirst: true } : { after: reconciled };
     const recorded = changes && recordChanges(changes, recordOptions);
     restartTimer(now);
-    stateChanges.emit();
+    stateActor.send({ type: 'state.published', state });
     await Promise.all([recorded, reconciled]);
   }
 
@@ -165,7 +171,7 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
     const isScheduled = await reconciler.reconcileAlarms();
     if (state.hasSchedulingFailed === isScheduled) {
       state = { ...state, hasSchedulingFailed: !isScheduled };
-      stateChanges.emit();
+      stateActor.send({ type: 'state.published', state });
     }
     return isScheduled;
   }
@@ -180,7 +186,7 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
 
   return {
     getState: () => state,
-    subscribe: stateChanges.subscribe,
+    stateActor,
     subscribeToSaveFailures: saveFailures.subscribe,
     subscribeToMovement: movementMeter.subscribe,
     load,
