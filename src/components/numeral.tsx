@@ -15,6 +15,8 @@ interface NumeralProps extends Omit<TextProps, 'children'> {
   unitSize?: number;
   color?: ColorName;
   unitColor?: ColorName;
+  /** Keeps a value that changes each second from shifting sideways. */
+  isTabular?: boolean;
 }
 
 /** A large value. Whatever is not a figure is set smaller, on the same baseline. */
@@ -24,6 +26,7 @@ export function Numeral({
   unitSize = Math.round(size * 0.45),
   color = 'primary',
   unitColor = 'secondary',
+  isTabular = false,
   style,
   ...textProps
 }: NumeralProps): ReactElement {
@@ -42,7 +45,7 @@ export function Numeral({
           fontSize: size,
           lineHeight: Math.round(size * 1.15),
           letterSpacing: size * -0.02,
-          fontVariant: ['tabular-nums'],
+          fontVariant: isTabular ? ['tabular-nums'] : [],
           color: colors[color],
         },
         style,

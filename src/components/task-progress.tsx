@@ -17,7 +17,7 @@ interface TaskProgressProps {
 export function TaskProgress({ label, progress, message }: TaskProgressProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Numeral aria-hidden text={`${Math.round(progress * 100)}%`} size={72} />
+      <Numeral isTabular aria-hidden text={`${Math.round(progress * 100)}%`} size={72} />
       <ProgressBar label={label} progress={progress} />
       <Text color="secondary">{message}</Text>
     </View>

@@ -65,7 +65,12 @@ export function PlacementCountdown({ phase }: { phase: PlacementPhase }): ReactE
             <Segment key={phaseName} index={index} progress={completedPhaseCount - index} />
           ))}
         </Svg>
-        <Numeral text={`${remainingSec} s`} size={size * 0.32} maxFontSizeMultiplier={1} />
+        <Numeral
+          isTabular
+          text={`${remainingSec} s`}
+          size={size * 0.32}
+          maxFontSizeMultiplier={1}
+        />
       </View>
     </View>
   );

@@ -53,6 +53,7 @@ export function SessionDial({ session, now, size }: SessionDialProps): ReactElem
         </G>
       </Svg>
       <Numeral
+        isTabular
         text={value}
         size={Math.round(size * (value.length > SHORT_VALUE_LENGTH ? 0.21 : 0.26))}
         color="sessionPrimary"

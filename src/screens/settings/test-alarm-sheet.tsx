@@ -31,6 +31,7 @@ export function TestAlarmSheet({ testAlarmAt, isInAppOnly }: TestAlarmSheetProps
       footer={<Button label="Cancel test" variant="secondary" onPress={ringing.cancelTestAlarm} />}
     >
       <Numeral
+        isTabular
         role="timer"
         text={`${formatCount(remainingSec, 'second')} until it rings`}
         size={72}
