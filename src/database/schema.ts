@@ -11,7 +11,7 @@ type Row<Record> = { [Key in keyof Record]: Record[Key] extends boolean ? number
 export type SessionRow = Row<Session>;
 
 /** `repeatDays` is a JSON array. */
-export type AlarmRow = Omit<Row<Alarm>, 'repeatDays'> & { repeatDays: string };
+type AlarmRow = Omit<Row<Alarm>, 'repeatDays'> & { repeatDays: string };
 
 /** A JSON value by name. */
 interface PropertyRow {

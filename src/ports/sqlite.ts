@@ -1,6 +1,6 @@
 export type SqlParameter = string | number | null;
 
-export interface SqliteConnection {
+interface SqliteConnection {
   /** Runs one statement and returns its rows, if it has any. */
   execute<Row>(sql: string, parameters: readonly SqlParameter[]): Promise<Row[]>;
 }

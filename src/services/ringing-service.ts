@@ -4,7 +4,7 @@ import type { BlockOptions, ReadinessService } from './readiness-service';
 import type { Runtime } from './runtime/runtime';
 import type { SessionEvent } from './runtime/session-machine';
 
-export const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
+const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 
 export interface RingingService {
   /** Stops everything that is ringing, even when the database cannot be opened. */

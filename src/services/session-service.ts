@@ -18,7 +18,7 @@ import type { SessionEvent } from './runtime/session-machine';
 import type { Storage } from './storage';
 
 /** `blocked`: the notification permission is missing, or the OS refused to schedule the alarm. */
-export type StartResult = 'started' | 'alreadyRunning' | 'blocked' | DeadlineError;
+type StartResult = 'started' | 'alreadyRunning' | 'blocked' | DeadlineError;
 
 export interface SessionService {
   /** Rejects, and starts nothing, when the session cannot be saved. */

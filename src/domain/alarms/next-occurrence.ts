@@ -21,7 +21,7 @@ export function getNextTimeOfDay(time: TimeOfDay, afterMs: Instant): Instant {
 }
 
 /** An empty `weekdays` matches every day. */
-export function getNextWeeklyOccurrence(
+function getNextWeeklyOccurrence(
   { hour, minute }: TimeOfDay,
   weekdays: readonly number[],
   afterMs: Instant,

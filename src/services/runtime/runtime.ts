@@ -29,14 +29,14 @@ import { type SessionRunner, startSessionRunner } from './session-runner';
 /** Timers ignore changes of the system clock, so the time is checked at least this often. */
 const MAX_TIMER_DELAY_MS = MINUTE_MS;
 
-export interface Change {
+interface Change {
   state?: Partial<Pick<RuntimeState, 'alarms' | 'settings' | 'testAlarmAt' | 'unratedSessionId'>>;
   sessionEvent?: SessionEvent;
   startedSession?: Session;
 }
 
 /** A session or alarm that is about to be stored. */
-export interface Proposal {
+interface Proposal {
   session?: Session;
   alarm?: Alarm;
 }
