@@ -9,7 +9,7 @@ const RESTING_G = 0.0015;
 const TURN_G = 0.06;
 const SETTLING_MS = 4 * MINUTE_MS;
 
-export const MOTION_SCENARIOS = {
+const MOTION_SCENARIOS = {
   /** Settles for 4 min, then sleeps and turns over every 23 min. */
   fallsAsleep: (elapsedMs) =>
     elapsedMs < SETTLING_MS

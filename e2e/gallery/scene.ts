@@ -2,7 +2,7 @@ import type { Locator } from 'playwright-core';
 
 import type { AppDriver, LaunchOptions } from '../support/app-driver';
 
-export interface CaptureOptions {
+interface CaptureOptions {
   /** Scrolls an element into view, or every scroll view to its end, on each device. */
   scrollTo?: Locator | 'end';
 }
