@@ -8,7 +8,7 @@ import { findTag, insertTag } from '../src/database/tag-repository';
 import type { AlarmDraft } from '../src/domain/alarms/alarm';
 import { armAlarm, disarmAlarm } from '../src/domain/alarms/alarm-schedule';
 import type { Epoch } from '../src/domain/detection/epoch';
-import type { Session } from '../src/domain/sessions/session';
+import type { CompletedSession } from '../src/domain/sessions/session';
 import type { Settings } from '../src/domain/settings/settings';
 import type { TimeOfDay } from '../src/domain/time/local-time';
 import type { Instant } from '../src/domain/time/units';
@@ -17,7 +17,7 @@ import { insertSampleData, type SampleDataOptions } from './sample-data/insert-s
 /** Five years of epochs would take minutes to insert in a browser. */
 const SAMPLE_EPOCH_DAY_COUNT = 30;
 
-type SeedSession = Session & { tagNames?: string[]; epochs?: Epoch[] };
+export type SeedSession = CompletedSession & { tagNames?: string[]; epochs?: Epoch[] };
 type SeedAlarm = TimeOfDay & Partial<AlarmDraft> & { isEnabled?: boolean };
 
 /** What an app holds before a test, a screenshot or a demonstration starts. */

@@ -1,10 +1,10 @@
 import { LONG_TAG_NAME } from '../../dev/sample-data/sample-tags';
 import {
-  buildEpochs,
   buildTrackedNap,
   buildTrackedNight,
   type SeedSessionFields,
-} from '../../test/session-fixtures';
+} from '../../test/fixtures/seed-sessions';
+import { buildEpochs } from '../../test/fixtures/sessions';
 import type { Scene } from '../gallery/scene';
 
 const NAP = buildTrackedNap();

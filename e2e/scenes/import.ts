@@ -1,4 +1,4 @@
-import { VERSION_1_BACKUP } from '../../test/backup-fixtures';
+import { VERSION_1_BACKUP } from '../../test/fixtures/backups';
 import type { Scene } from '../gallery/scene';
 
 const path = '/settings/import';

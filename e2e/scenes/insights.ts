@@ -1,6 +1,6 @@
 import { LONG_TAG_NAME } from '../../dev/sample-data/sample-tags';
 import { PRESET_DURATIONS_MIN } from '../../src/domain/sessions/session-setup';
-import { buildSeedNap, buildSeedNight } from '../../test/insight-seeds';
+import { buildSeedNap, buildSeedNight } from '../../test/fixtures/seed-sessions';
 import type { Capture, Scene } from '../gallery/scene';
 import type { AppDriver } from '../support/app-driver';
 

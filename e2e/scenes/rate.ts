@@ -1,5 +1,5 @@
 import { LONG_TAG_NAME } from '../../dev/sample-data/sample-tags';
-import { buildTrackedNap, buildTrackedNight } from '../../test/session-fixtures';
+import { buildTrackedNap, buildTrackedNight } from '../../test/fixtures/seed-sessions';
 import type { Scene } from '../gallery/scene';
 
 export const scenes: Scene[] = [

@@ -1,4 +1,4 @@
-import { buildTrackedNap, buildTrackedNight } from '../../test/session-fixtures';
+import { buildTrackedNap, buildTrackedNight } from '../../test/fixtures/seed-sessions';
 import type { Scene } from '../gallery/scene';
 
 const night = buildTrackedNight(

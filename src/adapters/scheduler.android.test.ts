@@ -12,7 +12,7 @@ import notifee, {
   TriggerType,
 } from 'react-native-notify-kit';
 
-import { buildAlarmNotification } from '../../test/build-alarm-notification';
+import { buildAlarmNotification } from '../../test/fixtures/alarms';
 import { DAY_MS, HOUR_MS } from '../domain/time/units';
 import { createAndroidScheduler } from './scheduler.android';
 import { systemClock } from './system-clock';

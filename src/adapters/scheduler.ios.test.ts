@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { buildAlarmNotification } from '../../test/build-alarm-notification';
+import { buildAlarmNotification } from '../../test/fixtures/alarms';
 import { HOUR_MS } from '../domain/time/units';
 import { createIosScheduler } from './scheduler.ios';
 import { systemClock } from './system-clock';

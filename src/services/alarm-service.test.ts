@@ -1,5 +1,8 @@
-import { createAlarmDraft, createNapSetup, EVERY_DAY, parseInstant } from '../../test/fixtures';
-import { launchApp, readLatestSession } from '../../test/launch-app';
+import { createAlarmDraft, EVERY_DAY } from '../../test/fixtures/alarms';
+import { createNapSetup } from '../../test/fixtures/session-setups';
+import { launchApp } from '../../test/launch-app';
+import { parseInstant } from '../../test/parse-instant';
+import { readLatestSession } from '../../test/stored-rows';
 import { listRingNames } from '../domain/alarms/ring';
 import { DAY_MS } from '../domain/time/units';
 

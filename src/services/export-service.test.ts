@@ -1,15 +1,11 @@
 import * as fc from 'fast-check';
 
-import {
-  exportBackupText,
-  importText,
-  readAllRows,
-  readSharedText,
-  VERSION_1_BACKUP,
-} from '../../test/backup-fixtures';
-import { createNapSetup } from '../../test/fixtures';
-import { buildCompletedSession, buildEpochs } from '../../test/session-fixtures';
+import { VERSION_1_BACKUP } from '../../test/fixtures/backups';
+import { createNapSetup } from '../../test/fixtures/session-setups';
+import { buildCompletedSession, buildEpochs } from '../../test/fixtures/sessions';
+import { readAllRows } from '../../test/stored-rows';
 import { createTestPhone } from '../../test/test-phone';
+import { exportBackupText, importText, readSharedText } from '../../test/transfer-data';
 import { saveEpochs } from '../database/epoch-repository';
 import { saveSession } from '../database/session-repository';
 import { replaceSessionTags } from '../database/session-tag-repository';

@@ -1,7 +1,8 @@
-import { createNapSetup, parseInstant } from '../../test/fixtures';
-import { insertSession } from '../../test/insert-session';
+import { createNapSetup } from '../../test/fixtures/session-setups';
+import { buildEpochs } from '../../test/fixtures/sessions';
 import { launchApp } from '../../test/launch-app';
-import { buildEpochs } from '../../test/session-fixtures';
+import { parseInstant } from '../../test/parse-instant';
+import { insertSession } from '../../test/stored-rows';
 import { DAY_MS, MINUTE_MS } from '../domain/time/units';
 
 const NO_FILTER = { type: null, tagId: null };

@@ -1,6 +1,8 @@
 import { createPickedFile } from '../../dev/fakes/fake-files';
-import { editBackup, importText, readAllRows, VERSION_1_BACKUP } from '../../test/backup-fixtures';
+import { editBackup, VERSION_1_BACKUP } from '../../test/fixtures/backups';
+import { readAllRows } from '../../test/stored-rows';
 import { createTestPhone } from '../../test/test-phone';
+import { importText } from '../../test/transfer-data';
 
 const THREE_NIGHTS_CSV = [
   'Start;End;Mood;Notes',

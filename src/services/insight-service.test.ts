@@ -1,5 +1,5 @@
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
-import { buildCompletedSession, buildEpochs } from '../../test/session-fixtures';
+import { buildCompletedSession, buildEpochs } from '../../test/fixtures/sessions';
 import { createTestPhone } from '../../test/test-phone';
 import { saveSession } from '../database/session-repository';
 import { replaceSessionTags } from '../database/session-tag-repository';

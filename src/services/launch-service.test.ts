@@ -1,12 +1,9 @@
 import { MOVING, STILL } from '../../dev/fakes/motion-sources';
-import {
-  createAlarmDraft,
-  createNapSetup,
-  createNightSetup,
-  EVERY_DAY,
-  parseInstant,
-} from '../../test/fixtures';
-import { launchApp, readLatestSession } from '../../test/launch-app';
+import { createAlarmDraft, EVERY_DAY } from '../../test/fixtures/alarms';
+import { createNapSetup, createNightSetup } from '../../test/fixtures/session-setups';
+import { launchApp } from '../../test/launch-app';
+import { parseInstant } from '../../test/parse-instant';
+import { readLatestSession } from '../../test/stored-rows';
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   /** A 20 min nap that started at 13:00 with onset at once, killed at `killedAfterMin`. */

@@ -1,4 +1,4 @@
-import { createAlarmDraft } from '../../test/fixtures';
+import { createAlarmDraft } from '../../test/fixtures/alarms';
 import { launchApp } from '../../test/launch-app';
 
 test.each([

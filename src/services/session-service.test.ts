@@ -1,6 +1,8 @@
 import { MOVING, NO_SAMPLES, STILL } from '../../dev/fakes/motion-sources';
-import { createNapSetup, createNightSetup, parseInstant } from '../../test/fixtures';
-import { launchApp, readLatestSession } from '../../test/launch-app';
+import { createNapSetup, createNightSetup } from '../../test/fixtures/session-setups';
+import { launchApp } from '../../test/launch-app';
+import { parseInstant } from '../../test/parse-instant';
+import { readLatestSession } from '../../test/stored-rows';
 
 async function startSession(setup, source = STILL) {
   const app = await launchApp();

@@ -1,5 +1,8 @@
-import { createAlarmDraft, createNapSetup, parseInstant } from '../../test/fixtures';
-import { launchApp, readLatestSession } from '../../test/launch-app';
+import { createAlarmDraft } from '../../test/fixtures/alarms';
+import { createNapSetup } from '../../test/fixtures/session-setups';
+import { launchApp } from '../../test/launch-app';
+import { parseInstant } from '../../test/parse-instant';
+import { readLatestSession } from '../../test/stored-rows';
 
 async function startNapWithFailingWrites() {
   const app = await launchApp();

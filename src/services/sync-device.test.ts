@@ -1,4 +1,4 @@
-import { createNapSetup } from '../../test/fixtures';
+import { createNapSetup } from '../../test/fixtures/session-setups';
 import { launchApp } from '../../test/launch-app';
 
 async function startNap(setup) {

@@ -1,6 +1,7 @@
-import { createNapSetup, parseInstant } from '../../test/fixtures';
+import { createNapSetup } from '../../test/fixtures/session-setups';
 import { launchApp } from '../../test/launch-app';
-import { insertSession } from '../../test/insert-session';
+import { parseInstant } from '../../test/parse-instant';
+import { insertSession } from '../../test/stored-rows';
 
 let services;
 let phone;

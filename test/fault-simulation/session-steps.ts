@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import type { SessionSetup } from '../../src/domain/sessions/session-setup';
 import { HOUR_MS, type Instant, MINUTE_MS } from '../../src/domain/time/units';
 import type { Services } from '../../src/services/create-services';
-import { createNapSetup, createNightSetup } from '../fixtures';
+import { createNapSetup, createNightSetup } from '../fixtures/session-setups';
 import { expectStopped } from './expected-alarms';
 import { ensureProcess, openApp, runCommand } from './run-app';
 import type { Expectations, ExpectedSession, Simulation } from './simulation';

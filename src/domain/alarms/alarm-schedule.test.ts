@@ -1,4 +1,5 @@
-import { createAlarm, EVERY_DAY, parseInstant } from '../../../test/fixtures';
+import { createAlarm, EVERY_DAY } from '../../../test/fixtures/alarms';
+import { parseInstant } from '../../../test/parse-instant';
 import { advanceAlarm, skipNextOccurrence, stopOccurrence } from './alarm-schedule';
 
 const CREATED_AT = parseInstant('2027-06-07T12:00+02:00');

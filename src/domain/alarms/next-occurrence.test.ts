@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createAlarmDraft, EVERY_DAY, parseInstant } from '../../../test/fixtures';
+import { createAlarmDraft, EVERY_DAY } from '../../../test/fixtures/alarms';
+import { parseInstant } from '../../../test/parse-instant';
 import { formatTimeUntil } from '../time/format-duration';
 import { DAY_MS } from '../time/units';
 import { getNextOccurrence } from './next-occurrence';

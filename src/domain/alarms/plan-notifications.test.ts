@@ -1,10 +1,6 @@
-import {
-  createAlarm,
-  createNapSetup,
-  createNightSetup,
-  EVERY_DAY,
-  parseInstant,
-} from '../../../test/fixtures';
+import { createAlarm, EVERY_DAY } from '../../../test/fixtures/alarms';
+import { createNapSetup, createNightSetup } from '../../../test/fixtures/session-setups';
+import { parseInstant } from '../../../test/parse-instant';
 import { startSession } from '../sessions/running-session';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 import { planAndroidNotifications } from './plan-android-notifications';

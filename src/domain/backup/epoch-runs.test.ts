@@ -1,4 +1,4 @@
-import { buildEpochs } from '../../../test/session-fixtures';
+import { buildEpochs } from '../../../test/fixtures/sessions';
 import { decodeEpochs, encodeEpochs, isEpochRunArray } from './epoch-runs';
 
 const EPOCHS = buildEpochs(0, [

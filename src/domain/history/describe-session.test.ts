@@ -1,4 +1,4 @@
-import { buildCompletedSession, buildEpochs } from '../../../test/session-fixtures';
+import { buildCompletedSession, buildEpochs } from '../../../test/fixtures/sessions';
 import { MINUTE_MS } from '../time/units';
 import { compareLatency, explainAlarm, explainZone, summarizeSession } from './describe-session';
 

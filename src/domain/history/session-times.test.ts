@@ -1,4 +1,4 @@
-import { buildCompletedSession, buildEpochs } from '../../../test/session-fixtures';
+import { buildCompletedSession, buildEpochs } from '../../../test/fixtures/sessions';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { correctSession, createManualSession, getSessionTimesError } from './session-times';
 

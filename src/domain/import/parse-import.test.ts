@@ -1,4 +1,4 @@
-import { VERSION_1_BACKUP } from '../../../test/backup-fixtures';
+import { VERSION_1_BACKUP } from '../../../test/fixtures/backups';
 import { completeTask } from '../incremental-task';
 import { parseImport } from './parse-import';
 

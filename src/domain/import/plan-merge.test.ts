@@ -1,4 +1,4 @@
-import { editBackup, VERSION_1_BACKUP } from '../../../test/backup-fixtures';
+import { editBackup, VERSION_1_BACKUP } from '../../../test/fixtures/backups';
 import { completeTask } from '../incremental-task';
 import { parseImport } from './parse-import';
 import { planMerge } from './plan-merge';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { buildCompletedSession } from '../../../test/session-fixtures';
+import { buildCompletedSession } from '../../../test/fixtures/sessions';
 import { parseSleepExport } from './parse-sleep-export';
 import { formatSessionCsvRow, SESSIONS_CSV_HEADER } from './sessions-csv';
 

@@ -1,4 +1,4 @@
-import { buildNap, buildNight } from '../../../test/insight-fixtures';
+import { buildNap, buildNight } from '../../../test/fixtures/insight-sessions';
 import { compareNapsAfterShortNight, compareNightsAfterNap } from './night-nap-comparisons';
 
 const DAYS = [11, 12, 13, 14, 15, 16];

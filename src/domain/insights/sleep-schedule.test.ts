@@ -1,4 +1,4 @@
-import { buildNight } from '../../../test/insight-fixtures';
+import { buildNight } from '../../../test/fixtures/insight-sessions';
 import { computeSleepSchedule } from './sleep-schedule';
 
 const NIGHTS = [

@@ -1,4 +1,4 @@
-import { buildNap } from '../../../test/insight-fixtures';
+import { buildNap } from '../../../test/fixtures/insight-sessions';
 import { computeTagImpact } from './tag-impact';
 
 function buildNaps(tagIds, metric, values) {

@@ -1,4 +1,4 @@
-import { buildNap, buildNight } from '../../../test/insight-fixtures';
+import { buildNap, buildNight } from '../../../test/fixtures/insight-sessions';
 import { computeTrends } from './trends';
 
 const NOW = Date.parse('2027-01-20T18:00');

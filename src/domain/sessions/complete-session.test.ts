@@ -1,4 +1,4 @@
-import { buildEpochs } from '../../../test/session-fixtures';
+import { buildEpochs } from '../../../test/fixtures/sessions';
 import { MINUTE_MS } from '../time/units';
 import { completeSession } from './complete-session';
 import { createSession } from './session';

@@ -1,4 +1,4 @@
-import { parseInstant } from '../../../test/fixtures';
+import { parseInstant } from '../../../test/parse-instant';
 import { getShortenedSleepMin, suggestDeadline } from './nap-deadline';
 
 const NOW = parseInstant('13:42');

@@ -1,4 +1,5 @@
-import { createNapSetup, createNightSetup, parseInstant } from '../../../test/fixtures';
+import { createNapSetup, createNightSetup } from '../../../test/fixtures/session-setups';
+import { parseInstant } from '../../../test/parse-instant';
 import { formatTime } from '../time/format-time';
 import { startSession } from './running-session';
 import { getLatestAlarmAt, updateSessionAlarm } from './session-alarm';

@@ -1,4 +1,5 @@
-import { createNapSetup, createNightSetup, parseInstant } from '../../../test/fixtures';
+import { createNapSetup, createNightSetup } from '../../../test/fixtures/session-setups';
+import { parseInstant } from '../../../test/parse-instant';
 import { getDeadlineError, plannedSleepSchema } from './session-setup';
 
 const NOW = parseInstant('08:00');

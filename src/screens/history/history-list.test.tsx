@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { renderApp } from '../../../test/render-app';
 import {
   buildSeedSession,
   buildTrackedNap,
   buildTrackedNight,
-} from '../../../test/session-fixtures';
+} from '../../../test/fixtures/seed-sessions';
+import { renderApp } from '../../../test/render-app';
 import { HOUR_MS } from '../../domain/time/units';
 
 const SESSIONS = [

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../dev/fakes/fake-files';
-import { editBackup, readAllRows, VERSION_1_BACKUP } from '../../../test/backup-fixtures';
+import { editBackup, VERSION_1_BACKUP } from '../../../test/fixtures/backups';
 import { renderApp } from '../../../test/render-app';
+import { readAllRows } from '../../../test/stored-rows';
 
 const THREE_NIGHTS_CSV = [
   'Start;End',

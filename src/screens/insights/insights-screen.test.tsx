@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buildSeedNap } from '../../../test/insight-seeds';
+import { buildSeedNap } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
 import { deleteSession, saveSession } from '../../database/session-repository';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { LONG_TAG_NAME } from '../../../dev/sample-data/sample-tags';
-import { buildSeedNap, buildSeedNight } from '../../../test/insight-seeds';
+import { buildSeedNap, buildSeedNight } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
 
 const NIGHTS = [9, 10, 11].map((day) =>

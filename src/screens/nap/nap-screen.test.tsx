@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { parseInstant } from '../../../test/fixtures';
+import { buildCompletedSession } from '../../../test/fixtures/sessions';
+import { parseInstant } from '../../../test/parse-instant';
 import { renderApp, type TestApp } from '../../../test/render-app';
-import { buildCompletedSession } from '../../../test/session-fixtures';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time/units';
 
 async function pickDeadline(app: TestApp, time: string) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildTrackedNap } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
-import { buildTrackedNap } from '../../../test/session-fixtures';
 
 async function openRating(fields = {}) {
   const app = await renderApp({

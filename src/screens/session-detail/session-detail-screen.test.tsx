@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { parseInstant } from '../../../test/fixtures';
-import { renderApp } from '../../../test/render-app';
 import {
-  buildEpochs,
   buildSeedSession,
   buildTrackedNap,
   buildTrackedNight,
-} from '../../../test/session-fixtures';
+} from '../../../test/fixtures/seed-sessions';
+import { buildEpochs } from '../../../test/fixtures/sessions';
+import { parseInstant } from '../../../test/parse-instant';
+import { renderApp } from '../../../test/render-app';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/units';
 
 const { startedAt, endedAt } = buildTrackedNap();

@@ -1,5 +1,5 @@
-import { parseInstant } from '../../../test/fixtures';
-import { buildCompletedSession } from '../../../test/session-fixtures';
+import { buildCompletedSession } from '../../../test/fixtures/sessions';
+import { parseInstant } from '../../../test/parse-instant';
 import { formatTime } from '../../domain/time/format-time';
 import { layOutTimeLabels } from './time-labels';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildSeedSession, buildTrackedNap } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
-import { buildSeedSession, buildTrackedNap } from '../../../test/session-fixtures';
 
 async function setTime(app, name, time) {
   await app.press(new RegExp(`^${name}, `));

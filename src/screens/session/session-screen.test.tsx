@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { MOVING, STILL } from '../../../dev/fakes/motion-sources';
-import { parseInstant } from '../../../test/fixtures';
+import { parseInstant } from '../../../test/parse-instant';
 import { renderApp, type TestApp } from '../../../test/render-app';
 import { SECOND_MS } from '../../domain/time/units';
 import { FADE_DELAY_MS } from './fade-delay';

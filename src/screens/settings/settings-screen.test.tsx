@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { importText, readAllRows, VERSION_1_BACKUP } from '../../../test/backup-fixtures';
+import { VERSION_1_BACKUP } from '../../../test/fixtures/backups';
 import { renderApp } from '../../../test/render-app';
+import { readAllRows } from '../../../test/stored-rows';
+import { importText } from '../../../test/transfer-data';
 
 let app;
 

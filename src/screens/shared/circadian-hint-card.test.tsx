@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSeedNap, buildSeedNight } from '../../../test/insight-seeds';
+import { buildSeedNap, buildSeedNight } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
 
 test('the Nap tab suggests the early afternoon without any nights', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildTrackedNap, buildTrackedNight } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
-import { buildTrackedNap, buildTrackedNight } from '../../../test/session-fixtures';
 
 function openTags() {
   const sessions = [
