@@ -61,7 +61,7 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
-    files: ['index.tsx', '{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{src,dev,e2e,scripts}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
