@@ -10,17 +10,22 @@ import type { SoundSettings } from '../../domain/alarms/ring-sound';
 import { getUtcOffsetMin } from '../../domain/time/local-time';
 import type { Instant } from '../../domain/time/units';
 import type { Adapters } from '../../ports/adapters';
-import { createTaskQueue } from '../task-queue';
+
+/** Android throws at an app's 500th pending alarm. The margin is for those of libraries. */
+const MAX_ANDROID_PENDING_COUNT = 490;
 
 const PLATFORMS = {
-  android: { planNotifications: planAndroidNotifications, maxPendingCount: Infinity },
+  android: {
+    planNotifications: planAndroidNotifications,
+    maxPendingCount: MAX_ANDROID_PENDING_COUNT,
+  },
   ios: { planNotifications: planIosNotifications, maxPendingCount: MAX_IOS_PENDING_COUNT },
 };
 
 export interface AlarmReconciler {
   /**
-   * Makes the OS's notifications match the current sources. It is idempotent and never runs twice
-   * at once. Resolves to false if the OS refused a call.
+   * Makes the OS's notifications match the current sources. It is idempotent, and a call during a
+   * run restarts that run. Resolves to false if the OS refused a call.
    */
   reconcileAlarms(): Promise<boolean>;
   /** Makes the next run re-create every trigger: after a force stop, Android lists dead ones. */
@@ -34,93 +39,133 @@ export function createAlarmReconciler(
   getSources: () => AlarmSources & { settings: SoundSettings },
 ): AlarmReconciler {
   const { planNotifications, maxPendingCount } = PLATFORMS[scheduler.platform];
-  const enqueue = createTaskQueue();
   /** The serialized notification that this process last scheduled under each id. */
   const requestsById = new Map<string, string>();
+  let pendingIds = new Set<string>();
+  let plannedIds = new Set<string>();
+  let isPlanOutdated = false;
+  let activeRun: Promise<boolean> | null = null;
 
-  async function schedule(notification: AlarmNotification): Promise<void> {
-    await scheduler.schedule(notification);
-    requestsById.set(notification.id, serializeRequest(notification));
-  }
-
-  async function cancel(id: string): Promise<void> {
-    await scheduler.cancel(id);
-    requestsById.delete(id);
+  async function applyLatestPlan(): Promise<boolean> {
+    let isApplied;
+    do {
+      isPlanOutdated = false;
+      isApplied = await applyPlan().catch(() => false);
+    } while (isPlanOutdated);
+    activeRun = null;
+    return isApplied;
   }
 
   /**
-   * The process can be killed after any call, so a replacement is scheduled before its predecessor
-   * is cancelled. At the iOS limit, the least important stale notification makes room.
+   * The process can be killed after any call, so a ring is scheduled before the one that it
+   * replaces is ended. The remaining calls can take seconds, which a Stop must not wait for.
    */
-  async function updatePending(
-    plan: AlarmNotification[],
-    pendingIds: Set<string>,
-    now: Instant,
-  ): Promise<boolean> {
-    const plannedIds = new Set(plan.map(({ id }) => id));
-    const staleIds = [...pendingIds].filter((id) => !plannedIds.has(id)).sort();
-    let hasFailed = false;
-    for (const notification of plan) {
-      const { id, fireAt } = notification;
-      if (
-        fireAt <= now ||
-        (pendingIds.has(id) && requestsById.get(id) === serializeRequest(notification))
-      )
-        continue;
-      pendingIds.add(id);
-      const evictedId = pendingIds.size > maxPendingCount ? staleIds.pop() : undefined;
-      if (evictedId !== undefined) {
-        await cancel(evictedId);
-        pendingIds.delete(evictedId);
-      }
-      await schedule(notification).catch(() => (hasFailed = true));
-    }
-    for (const id of staleIds) {
-      // A ring at the previous time is better than none when its replacement was refused.
-      if (!hasFailed || parseSeriesId(id)?.index !== 0) await cancel(id);
-    }
-    return !hasFailed;
-  }
-
-  /** Posts a ring that the OS never had a trigger for, and removes those that have ended. */
-  async function updateDisplayed(plan: AlarmNotification[], plannedAt: Instant): Promise<void> {
-    const displayedIds = await scheduler.listDisplayedIds();
-    // The time is read after the list, so that an alarm delivered meanwhile is not dismissed.
-    if (!getCurrentRing(getSources(), clock.getNow())) {
-      for (const id of displayedIds) await scheduler.dismiss(id);
-      return;
-    }
-    const [current] = plan
-      .filter(({ fireAt }) => fireAt <= plannedAt)
-      .sort((first, second) => second.fireAt - first.fireAt);
-    if (current && displayedIds.length === 0 && !requestsById.has(current.id))
-      await schedule(current);
-  }
-
   async function applyPlan(): Promise<boolean> {
-    const pendingIds = new Set(await scheduler.listPendingIds());
+    pendingIds = new Set(await scheduler.listPendingIds());
     const sources = getSources();
     const now = clock.getNow();
     const plan = planNotifications(sources, sources.settings).sort((first, second) =>
       first.id < second.id ? -1 : 1,
     );
-    const isScheduled = await updatePending(plan, pendingIds, now);
-    await updateDisplayed(plan, now);
+    plannedIds = new Set(plan.map(({ id }) => id));
+    const upcoming = plan.filter(({ fireAt }) => fireAt > now);
+    const newRings = upcoming.filter(({ id }) => isFirstOfSeries(id) && !pendingIds.has(id));
+
+    await scheduleChanged(newRings);
+    const isDisplayed = await updateDisplayed(findLatestDue(plan, now)).catch(() => false);
+    const isScheduled = await scheduleChanged(upcoming);
+    if (isPlanOutdated) return false;
+    for (const id of listStaleIds()) {
+      // A ring at the previous time is better than none when its replacement was refused.
+      if (isScheduled || !isFirstOfSeries(id)) await cancel(id);
+    }
+    return isDisplayed && isScheduled;
+  }
+
+  /** Resolves to false if the OS refused one of `notifications`. */
+  async function scheduleChanged(notifications: AlarmNotification[]): Promise<boolean> {
+    let isScheduled = true;
+    for (const notification of notifications) {
+      if (isPlanOutdated) return false;
+      const { id } = notification;
+      if (pendingIds.has(id) && requestsById.get(id) === serializeRequest(notification)) continue;
+      if (!(await schedule(notification))) isScheduled = false;
+    }
     return isScheduled;
   }
 
-  async function silenceAlarms(): Promise<void> {
-    for (const id of await scheduler.listDisplayedIds()) await scheduler.dismiss(id);
-    for (const id of await scheduler.listPendingIds()) {
-      if ((parseSeriesId(id)?.dueAt ?? Infinity) <= clock.getNow()) await cancel(id);
+  /**
+   * Ends the rings that are over, or posts `latestDue` if the OS never had a trigger for it.
+   * Resolves to false if the OS refused it.
+   */
+  async function updateDisplayed(latestDue: AlarmNotification | undefined): Promise<boolean> {
+    const displayedIds = await scheduler.listDisplayedIds();
+    if (isPlanOutdated) return false;
+    // The time is read after the list, so that an alarm delivered meanwhile is not dismissed.
+    const now = clock.getNow();
+    if (!getCurrentRing(getSources(), now)) {
+      await endRings(displayedIds, now);
+      return true;
+    }
+    const isMissing = latestDue && displayedIds.length === 0 && !requestsById.has(latestDue.id);
+    return isMissing ? schedule(latestDue) : true;
+  }
+
+  /** Dismisses `displayedIds`, and cancels the follow-ups of every ring that was due by `now`. */
+  async function endRings(displayedIds: string[], now: Instant): Promise<void> {
+    for (const id of displayedIds) await scheduler.dismiss(id);
+    for (const id of pendingIds) {
+      if ((parseSeriesId(id)?.dueAt ?? Infinity) <= now) await cancel(id);
     }
   }
 
+  /** At the OS's limit, the least important stale notification is cancelled first. */
+  async function schedule(notification: AlarmNotification): Promise<boolean> {
+    requestsById.delete(notification.id);
+    pendingIds.add(notification.id);
+    const evictedId = pendingIds.size > maxPendingCount ? listStaleIds().at(-1) : undefined;
+    if (evictedId !== undefined) await cancel(evictedId);
+    try {
+      await scheduler.schedule(notification);
+    } catch {
+      return false;
+    }
+    requestsById.set(notification.id, serializeRequest(notification));
+    return true;
+  }
+
+  async function cancel(id: string): Promise<void> {
+    await scheduler.cancel(id);
+    pendingIds.delete(id);
+    requestsById.delete(id);
+  }
+
+  /** The most important first. */
+  function listStaleIds(): string[] {
+    return [...pendingIds].filter((id) => !plannedIds.has(id)).sort();
+  }
+
   return {
-    reconcileAlarms: () => enqueue(applyPlan).catch(() => false),
+    reconcileAlarms() {
+      isPlanOutdated = true;
+      return (activeRun ??= applyLatestPlan());
+    },
     invalidateTriggers: () => requestsById.clear(),
-    silenceAlarms: () => enqueue(silenceAlarms),
+    async silenceAlarms() {
+      pendingIds = new Set(await scheduler.listPendingIds());
+      await endRings(await scheduler.listDisplayedIds(), clock.getNow());
+    },
   };
+}
+
+function isFirstOfSeries(id: string): boolean {
+  return parseSeriesId(id)?.index === 0;
+}
+
+function findLatestDue(plan: AlarmNotification[], now: Instant): AlarmNotification | undefined {
+  return plan
+    .filter(({ fireAt }) => fireAt <= now)
+    .sort((first, second) => second.fireAt - first.fireAt)[0];
 }
 
 /** Includes the UTC offset, because the OS derives local-time and repeating triggers from the zone. */
