@@ -41,7 +41,7 @@ const NOTES = [
   'Neighbors were drilling again.',
   'Vivid dream about missing a train.',
   'Too warm. Leave the window open next time.',
-  'Kept thinking about tomorrow’s presentation, then dropped off without noticing.',
+  "Kept thinking about tomorrow's presentation, then dropped off without noticing.",
 ];
 
 /** The last `dayCount` nights and `dayCount` naps that ended by `endAt`, oldest first. */

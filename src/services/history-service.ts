@@ -9,11 +9,9 @@ import { deleteSession, findSession, saveSession } from '../database/session-rep
 import { listSessionTags, replaceSessionTags } from '../database/session-tag-repository';
 import { createId } from '../domain/create-id';
 import {
-  getUsualLatencyMin,
   type HistoryCursor,
   type HistoryFilter,
   type HistoryPage,
-  isCompleted,
   type SessionDetail,
   USUAL_LATENCY_SESSION_COUNT,
 } from '../domain/history/history';
@@ -25,7 +23,8 @@ import {
   type SaveTimesResult,
   type SessionTimes,
 } from '../domain/history/session-times';
-import type { CompletedSession, SessionType } from '../domain/sessions/session';
+import { averageValues } from '../domain/insights/statistics';
+import { type CompletedSession, isCompleted, type SessionType } from '../domain/sessions/session';
 import type { Clock } from '../ports/clock';
 import type { Storage } from './storage';
 import { mergeByKey } from './unsaved-changes';
@@ -63,7 +62,7 @@ export function createHistoryService({ storage, clock }: Dependencies): HistoryS
       session,
       tags: await listSessionTags(database, id),
       epochs: mergeByKey(await listEpochs(database, id), unsavedEpochs, (epoch) => epoch.startedAt),
-      usualLatencyMin: getUsualLatencyMin(latenciesMin),
+      usualLatencyMin: averageValues(latenciesMin).mean,
     };
   }
 

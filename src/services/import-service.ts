@@ -3,7 +3,7 @@ import { insertSessions, readStoredData } from '../database/backup-queries';
 import { saveProperties } from '../database/property-repository';
 import type { Database } from '../database/schema';
 import { insertTag } from '../database/tag-repository';
-import { ImportError } from '../domain/import/import-error';
+import { FILE_FORM_REMEDY, ImportError } from '../domain/import/import-error';
 import { type ImportContent, parseImport } from '../domain/import/parse-import';
 import { type ImportReport, type MergePlan, planMerge } from '../domain/import/plan-merge';
 import type { Clock } from '../ports/clock';
@@ -71,7 +71,7 @@ async function readFileText(file: PickedFile): Promise<string> {
   return file.readText().catch((cause) => {
     throw new ImportError(
       "This file couldn't be read as text. Choose a backup or a CSV file that is saved on this " +
-        'phone. If yours is inside a ZIP file, unpack it first.',
+        `phone. ${FILE_FORM_REMEDY}`,
       { cause },
     );
   });

@@ -62,5 +62,5 @@ test.each([
   ['sessions[1].tagIds', (backup) => (backup.sessions[1].tagIds = ['unknown'])],
   ['sessions[1].epochRuns', (backup) => backup.sessions[1].epochRuns[0].isStill.pop()],
 ])('an invalid %s is refused by its path', (path, edit) => {
-  expect(() => parseText(editBackup(edit))).toThrow(`“${path}” is missing or invalid`);
+  expect(() => parseText(editBackup(edit))).toThrow(`"${path}" is missing or invalid`);
 });

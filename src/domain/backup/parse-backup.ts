@@ -12,8 +12,7 @@ import {
 } from './backup';
 import { backupHeaderSchema, backupSessionSchema } from './backup-schemas';
 
-const FOREIGN_MESSAGE =
-  "This file isn't a Nap Timer Alarm backup. Choose a file that “Export backup” made.";
+const FOREIGN_MESSAGE = `This file isn't a Nap Timer Alarm backup. Choose a file that "Export backup" made.`;
 const INCOMPLETE_MESSAGE =
   'This backup is cut off or damaged. Copy the whole file to this phone again, or export a new one.';
 
@@ -114,7 +113,7 @@ function findRepeatedIdIndex(records: readonly { id: string }[]): number {
 
 function createFieldError(path: string): ImportError {
   return new ImportError(
-    `This backup is damaged: “${path}” is missing or invalid. Export a new one, or choose an ` +
+    `This backup is damaged: "${path}" is missing or invalid. Export a new one, or choose an ` +
       'earlier copy.',
   );
 }

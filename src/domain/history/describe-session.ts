@@ -1,7 +1,13 @@
-import type { AlarmReason, CompletedSession, Mood, SessionType } from '../sessions/session';
+import {
+  type AlarmReason,
+  type CompletedSession,
+  getInBedMin,
+  type Mood,
+  type SessionType,
+} from '../sessions/session';
 import { formatDuration } from '../time/format-duration';
 import { getSessionZone } from '../time/session-zone';
-import { getInBedMin, getSleepOutcome } from './history';
+import { getSleepOutcome } from './history';
 
 export const SESSION_TYPE_NAMES: Record<SessionType, string> = { nap: 'Nap', night: 'Night' };
 
@@ -17,7 +23,7 @@ export const MOOD_NAMES: Record<Mood, string> = {
 const ALARM_EXPLANATIONS: Record<AlarmReason, string | null> = {
   duration: null,
   wakeTarget: null,
-  deadline: 'The alarm rang at your “Wake me by” time.',
+  deadline: 'The alarm rang at your "Wake me by" time.',
   safetyCap: 'The alarm rang at the safety limit, 90 min on top of your planned nap.',
   sensorTimeout: 'The phone stopped sensing movement, so the backup alarm rang.',
   gentleWake: 'Gentle wake rang early, when you stirred.',

@@ -1,6 +1,11 @@
 import type { SessionType } from '../sessions/session';
 import type { LocalDate, TimeOfDay } from '../time/local-time';
-import { convertToInstant, convertToWallClock, type SessionZone } from '../time/session-zone';
+import {
+  convertToInstant,
+  convertToWallClock,
+  getDayNumber,
+  type SessionZone,
+} from '../time/session-zone';
 import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS } from '../time/units';
 import type { SessionTimes } from './session-times';
 
@@ -64,7 +69,7 @@ export function setEndDate(times: SessionTimes, date: LocalDate, zone: SessionZo
 }
 
 function countDaysUntil(instant: Instant, date: LocalDate, zone: SessionZone): number {
-  return (Date.parse(date) - floorTo(convertToWallClock(instant, zone), DAY_MS)) / DAY_MS;
+  return Date.parse(date) / DAY_MS - getDayNumber(instant, zone);
 }
 
 function addDays(instant: Instant, dayCount: number, zone: SessionZone): Instant {

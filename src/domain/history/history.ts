@@ -1,11 +1,9 @@
 import type { Epoch } from '../detection/epoch';
-import type { CompletedSession, Session, SessionType } from '../sessions/session';
+import type { CompletedSession, SessionType } from '../sessions/session';
 import type { Tag } from '../tags/tag';
-import { MINUTE_MS } from '../time/units';
 
 /** "Usual" is the mean of up to this many preceding sessions. */
 export const USUAL_LATENCY_SESSION_COUNT = 30;
-const MIN_USUAL_LATENCY_SESSION_COUNT = 3;
 
 export interface HistoryFilter {
   type: SessionType | null;
@@ -40,17 +38,4 @@ type SleepOutcome = 'slept' | 'noSleepDetected' | 'notMeasured' | 'untracked';
 export function getSleepOutcome({ source, onsetAt, asleepMin }: CompletedSession): SleepOutcome {
   if (asleepMin === null) return source === 'sensor' ? 'notMeasured' : 'untracked';
   return source === 'sensor' && onsetAt === null ? 'noSleepDetected' : 'slept';
-}
-
-export function isCompleted(session: Session | null): session is CompletedSession {
-  return session?.state === 'completed';
-}
-
-export function getInBedMin({ startedAt, wokeAt }: CompletedSession): number {
-  return (wokeAt - startedAt) / MINUTE_MS;
-}
-
-export function getUsualLatencyMin(latenciesMin: readonly number[]): number | null {
-  if (latenciesMin.length < MIN_USUAL_LATENCY_SESSION_COUNT) return null;
-  return latenciesMin.reduce((sum, latencyMin) => sum + latencyMin, 0) / latenciesMin.length;
 }

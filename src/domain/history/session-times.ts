@@ -3,14 +3,13 @@ import type { Epoch } from '../detection/epoch';
 import {
   type CompletedSession,
   createSession,
+  MAX_SESSION_MS,
   type Session,
   type SessionType,
 } from '../sessions/session';
 import { getUtcOffsetMin } from '../time/local-time';
 import { getSessionZone, getZoneOffsetMin } from '../time/session-zone';
-import { DAY_MS, type Instant } from '../time/units';
-
-const MAX_DURATION_MS = DAY_MS;
+import type { Instant } from '../time/units';
 
 /** The times that the user can enter or correct. */
 export interface SessionTimes {
@@ -32,7 +31,7 @@ export function getSessionTimesError(
   now: Instant,
 ): SessionTimesError | null {
   if (endedAt <= startedAt) return 'endNotAfterStart';
-  if (endedAt - startedAt > MAX_DURATION_MS) return 'tooLong';
+  if (endedAt - startedAt > MAX_SESSION_MS) return 'tooLong';
   if (endedAt > now) return 'endInFuture';
   if (onsetAt !== null && onsetAt < startedAt) return 'onsetBeforeStart';
   if (onsetAt !== null && onsetAt >= endedAt) return 'onsetNotBeforeEnd';

@@ -5,7 +5,8 @@ import { ImportError, quoteValue } from './import-error';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-const DATE_TIME = /^(.+?)(?:t|,?\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?$/;
+const DATE_TIME =
+  /^(.{1,30}?)(?:t|,?\s+)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?$/;
 const DOTTED_DATE = /^(\d{1,2})\. ?(\d{1,2})\. ?(\d{4}|\d\d)\.?$/;
 /** `15-03-04` is not matched: with hyphens, a two-digit year is as likely to come first as last. */
@@ -13,8 +14,6 @@ const EITHER_ORDER_DATE = /^(\d{1,2})[-/](\d{1,2})(?:[-/](\d{4})|\/(\d\d))\b/;
 const DAY_MONTH_NAME_DATE = /^(\d{1,2})[- ]([a-z]{3})[a-z.]*[- ](\d{4}|\d\d)$/;
 const MONTH_NAME_DAY_DATE = /^([a-z]{3})[a-z.]* (\d{1,2}),? (\d{4})$/;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-
-const MIN_YEAR = 1971;
 
 /** A spreadsheet's own representation: days since 30 December 1899. */
 const SERIAL_DATE = /^[3-6]\d{4}([.,]\d+)?$/;
@@ -71,7 +70,7 @@ export function parseWallClock(text: string, dateOrder: DateOrder): WallClockMs 
 
   // Date.UTC carries an out-of-range field into the next one, as with 31 February.
   const isValid =
-    year >= MIN_YEAR &&
+    date.getUTCFullYear() === year &&
     date.getUTCMonth() === monthIndex &&
     date.getUTCDate() === day &&
     date.getUTCMinutes() === minute;

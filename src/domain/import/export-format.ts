@@ -1,6 +1,7 @@
 import type { Mood, SessionType } from '../sessions/session';
 
 export const COLUMN_KEYS = [
+  'id',
   'start',
   'end',
   'timeZone',
@@ -42,7 +43,7 @@ export interface ExportFormat {
   /** A row that names all of these columns is this format's header. */
   requiredColumns: readonly ColumnKey[];
   timeEncoding: 'wallClock' | 'epochMs';
-  /** True if a row with neither start nor end holds more data for the session above it. */
-  hasAuxiliaryRows: boolean;
+  /** Whether the row only holds more data for the session above it. */
+  isAuxiliary?(record: ExportRecord): boolean;
   readDetails(record: ExportRecord): Partial<SessionDetails>;
 }

@@ -18,14 +18,13 @@ export const SLEEP_CYCLE_FORMAT: ExportFormat = {
   headerNames: {
     start: ['Start', 'Went to bed'],
     end: ['End', 'Woke up'],
-    latency: ['Time before sleep (seconds)'],
+    latency: ['Time before sleep (seconds)', 'Asleep after (seconds)'],
     asleep: ['Time asleep (seconds)'],
     mood: ['Mood', 'Wake up'],
     tags: ['Notes', 'Sleep Notes'],
   },
   requiredColumns: ['start', 'end'],
   timeEncoding: 'wallClock',
-  hasAuxiliaryRows: false,
   readDetails: ({ latency, asleep, mood, tags }) => ({
     latencyMin: parseSecondsAsMin(latency),
     asleepMin: parseSecondsAsMin(asleep),
@@ -37,6 +36,7 @@ export const SLEEP_CYCLE_FORMAT: ExportFormat = {
 export const SLEEP_AS_ANDROID_FORMAT: ExportFormat = {
   appName: 'Sleep as Android',
   headerNames: {
+    id: ['Id'],
     start: ['From'],
     end: ['To'],
     timeZone: ['Tz'],
@@ -45,7 +45,7 @@ export const SLEEP_AS_ANDROID_FORMAT: ExportFormat = {
   },
   requiredColumns: ['start', 'end'],
   timeEncoding: 'wallClock',
-  hasAuxiliaryRows: true,
+  isAuxiliary: ({ id, start, end }) => !id.text && !start.text && !end.text,
   readDetails: ({ mood, note }) => ({
     mood: parseRating(mood),
     // A line break is exported as a backslash and an n, between spaces.
@@ -59,7 +59,6 @@ export const PLEES_TRACKER_FORMAT: ExportFormat = {
   headerNames: { start: ['start'], end: ['stop'], mood: ['rating'], note: ['comment'] },
   requiredColumns: ['start', 'end'],
   timeEncoding: 'epochMs',
-  hasAuxiliaryRows: false,
   readDetails: ({ mood, note }) => ({ mood: parseRating(mood), note: note.text }),
 };
 

@@ -5,24 +5,22 @@ import type { IncrementalTask } from '../incremental-task';
 import { completeSession } from '../sessions/complete-session';
 import { createSession, MAX_NOTE_LENGTH } from '../sessions/session';
 import { getTagKey, type Tag } from '../tags/tag';
+import { truncateText } from '../text-length';
 import { type Instant, MINUTE_MS } from '../time/units';
 import { ImportError } from './import-error';
 import {
   type ParsedSession,
   parseSleepExportIncrementally,
-  type SkippedRow,
   type SleepExport,
 } from './parse-sleep-export';
-import { truncateText } from './truncate-text';
 
 interface BackupContent extends Backup {
   kind: 'backup';
 }
 
-interface SleepExportContent extends Pick<Backup, 'sessions' | 'tags'> {
+interface SleepExportContent
+  extends Pick<Backup, 'sessions' | 'tags'>, Omit<SleepExport, 'sessions'> {
   kind: 'sleepExport';
-  appName: string;
-  skippedRows: SkippedRow[];
   shortenedNoteCount: number;
 }
 

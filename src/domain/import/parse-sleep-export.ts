@@ -1,19 +1,18 @@
 import { completeTask, type IncrementalTask } from '../incremental-task';
-import type { SessionType } from '../sessions/session';
-import { getTagKey, MAX_TAG_NAME_LENGTH, normalizeTagName } from '../tags/tag';
+import { type CompletedSession, MAX_SESSION_MS, type SessionType } from '../sessions/session';
 import { convertToInstant, getZoneOffsetMin, type SessionZone } from '../time/session-zone';
-import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS } from '../time/units';
+import type { Instant } from '../time/units';
 import { type DateOrder, inferDateOrder, parseWallClock } from './date-spelling';
 import type { Cell, ExportFormat, ExportRecord, SessionDetails } from './export-format';
 import { ImportError } from './import-error';
 import { parseTimestamp } from './number-spelling';
 import { findExportLayout, readExportRecords } from './read-export-records';
-import { findTimeZone } from './time-zone';
-import { truncateText } from './truncate-text';
+import { listUnreadableCells, normalizeDetails } from './session-details';
+import { createZoneFinder, type ZoneFinder } from './zone-names';
 
-const MIN_NIGHT_MS = 3 * HOUR_MS;
-const MAX_SESSION_MS = DAY_MS;
 const MAX_RECORD_COUNT = 50_000;
+/** An earlier date is another program's zero, such as 1970-01-01 or 1899-12-30. */
+const MIN_WALL_CLOCK_MS = Date.UTC(1971, 0);
 
 export interface ParsedSession extends SessionDetails {
   type: SessionType;
@@ -27,19 +26,27 @@ export interface ParsedSession extends SessionDetails {
 export type SkipReason =
   'missingTime' | 'unreadableTime' | 'unknownTimeZone' | 'endNotAfterStart' | 'tooLong';
 
-export interface SkippedRow {
+/** A cell's text and its line, for a message. */
+export interface FileValue {
   lineNumber: number;
-  reason: SkipReason;
-  /** The text of the cell that caused the skip. */
   value: string;
 }
 
-/** Every data row of the file is in exactly one of the two arrays, in the file's order. */
+/** `value` is the cell that caused the skip. */
+export interface SkippedRow extends FileValue {
+  reason: SkipReason;
+}
+
+/** Every data row of the file is in either `sessions` or `skippedRows`, in the file's order. */
 export interface SleepExport {
   appName: string;
   sessions: ParsedSession[];
   skippedRows: SkippedRow[];
+  /** Optional values that are null in `sessions` because they could not be parsed. */
+  unreadableValues: FileValue[];
 }
+
+type RowTimes = Pick<CompletedSession, 'startedAt' | 'endedAt' | 'utcOffsetMin'>;
 
 /**
  * Parses a CSV export of Sleep Cycle, Sleep as Android, Plees Tracker or this app. Times for which
@@ -56,37 +63,58 @@ export function* parseSleepExportIncrementally(fileText: string): IncrementalTas
     .trimEnd()
     .replace(/^\uFEFF/, '')
     .replace(/\r\n?/g, '\n');
-  const lineCount = text.split('\n').length;
   const layout = findExportLayout(text);
 
   // The order of day and month depends on every row, so conversion is a second pass.
   const records: ExportRecord[] = [];
-  for (const record of readExportRecords(text, layout)) {
-    if (records.push(record) > MAX_RECORD_COUNT) {
+  for (const chunk of readExportRecords(text, layout)) {
+    if (records.push(...chunk.records) > MAX_RECORD_COUNT) {
       throw new ImportError('This file has more than 50,000 rows. Split it into smaller files.');
     }
-    yield record.start.lineNumber / lineCount / 2;
+    yield chunk.progress / 2;
   }
-  const dateOrder = inferDateOrder(records.flatMap(({ start, end }) => [start, end]));
+  return yield* convertRecords(records, layout.format);
+}
 
-  const result: SleepExport = { appName: layout.format.appName, sessions: [], skippedRows: [] };
+function* convertRecords(
+  records: readonly ExportRecord[],
+  format: ExportFormat,
+): IncrementalTask<SleepExport> {
+  const dateOrder = inferDateOrder(records.flatMap(({ start, end }) => [start, end]));
+  const findZone = createZoneFinder();
+  const result: SleepExport = {
+    appName: format.appName,
+    sessions: [],
+    skippedRows: [],
+    unreadableValues: [],
+  };
   for (const [index, record] of records.entries()) {
-    const outcome = convertRecord(record, layout.format, dateOrder);
-    if ('reason' in outcome) result.skippedRows.push(outcome);
-    else result.sessions.push(outcome);
     yield 0.5 + index / records.length / 2;
+    const times = readTimes(record, format, dateOrder, findZone);
+    if ('reason' in times) {
+      result.skippedRows.push(times);
+      continue;
+    }
+    const details = format.readDetails(record);
+    result.unreadableValues.push(...listUnreadableCells(record, details).map(convertToFileValue));
+    result.sessions.push({
+      startedAt: new Date(times.startedAt).toISOString(),
+      endedAt: new Date(times.endedAt).toISOString(),
+      utcOffsetMin: times.utcOffsetMin,
+      ...normalizeDetails(details, times.endedAt - times.startedAt),
+    });
   }
   return result;
 }
 
-function convertRecord(
-  record: ExportRecord,
+function readTimes(
+  { start, end, timeZone }: ExportRecord,
   format: ExportFormat,
   dateOrder: DateOrder,
-): ParsedSession | SkippedRow {
-  const { start, end, timeZone } = record;
+  findZone: ZoneFinder,
+): RowTimes | SkippedRow {
   if (!start.text || !end.text) return skipRow('missingTime', start.text ? end : start);
-  const zone = findTimeZone(timeZone.text);
+  const zone = findZone(timeZone.text);
   if (zone === null) return skipRow('unknownTimeZone', timeZone);
 
   const startedAt = parseInstant(start, format, dateOrder, zone);
@@ -94,20 +122,17 @@ function convertRecord(
   const endedAt = parseInstant(end, format, dateOrder, zone);
   if (endedAt === null) return skipRow('unreadableTime', end);
 
-  const durationMs = endedAt - startedAt;
-  if (durationMs <= 0) return skipRow('endNotAfterStart', end);
-  if (durationMs > MAX_SESSION_MS) return skipRow('tooLong', end);
-
-  return {
-    startedAt: new Date(startedAt).toISOString(),
-    endedAt: new Date(endedAt).toISOString(),
-    utcOffsetMin: getZoneOffsetMin(endedAt, zone),
-    ...normalizeDetails(format.readDetails(record), durationMs),
-  };
+  if (endedAt <= startedAt) return skipRow('endNotAfterStart', end);
+  if (endedAt - startedAt > MAX_SESSION_MS) return skipRow('tooLong', end);
+  return { startedAt, endedAt, utcOffsetMin: getZoneOffsetMin(endedAt, zone) };
 }
 
-function skipRow(reason: SkipReason, { lineNumber, text }: Cell): SkippedRow {
-  return { lineNumber, reason, value: text };
+function skipRow(reason: SkipReason, cell: Cell): SkippedRow {
+  return { ...convertToFileValue(cell), reason };
+}
+
+function convertToFileValue({ lineNumber, text }: Cell): FileValue {
+  return { lineNumber, value: text };
 }
 
 function parseInstant(
@@ -118,35 +143,7 @@ function parseInstant(
 ): Instant | null {
   if (format.timeEncoding === 'epochMs') return parseTimestamp(cell);
   const wallClockMs = parseWallClock(cell.text, dateOrder);
+  if (wallClockMs === null || wallClockMs < MIN_WALL_CLOCK_MS) return null;
   // The reference instant 0 selects the first occurrence of a repeated time.
-  return wallClockMs === null ? null : convertToInstant(wallClockMs, zone, 0);
-}
-
-function normalizeDetails(
-  details: Partial<SessionDetails>,
-  durationMs: number,
-): SessionDetails & { type: SessionType } {
-  const { latencyMin = null, asleepMin = null, tagNames = [] } = details;
-  // Apps write 0 for sleep that they did not measure, and then the latency means nothing either.
-  const isLatencyValid = asleepMin !== 0 && (latencyMin ?? 0) * MINUTE_MS < durationMs;
-  return {
-    type: details.type ?? (durationMs < MIN_NIGHT_MS ? 'nap' : 'night'),
-    plannedSleepMin: details.plannedSleepMin ?? null,
-    latencyMin: isLatencyValid ? latencyMin : null,
-    asleepMin: asleepMin ? Math.min(asleepMin, durationMs / MINUTE_MS) : null,
-    mood: details.mood ?? null,
-    note: details.note?.normalize('NFC').trim() || null,
-    tagNames: normalizeTagNames(tagNames),
-  };
-}
-
-/** Drops empty and repeated names. */
-function normalizeTagNames(names: string[]): string[] {
-  const namesByKey = new Map<string, string>();
-  for (const rawName of names) {
-    const name = truncateText(normalizeTagName(rawName), MAX_TAG_NAME_LENGTH);
-    const key = getTagKey(name);
-    if (name !== '' && !namesByKey.has(key)) namesByKey.set(key, name);
-  }
-  return [...namesByKey.values()];
+  return convertToInstant(wallClockMs, zone, 0);
 }

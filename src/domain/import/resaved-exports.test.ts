@@ -55,7 +55,7 @@ test.each([
 
 test('dates that read both ways are refused with the line, the value and the cause', () => {
   expect(() => parseSleepExport('Start;End\n03/04/2026 01:00;03/04/2026 07:00')).toThrow(
-    '“03/04/2026 01:00” on line 2 is ambiguous: either the day or the month could come first',
+    '"03/04/2026 01:00" on line 2 is ambiguous: either the day or the month could come first',
   );
 });
 
@@ -70,7 +70,7 @@ test('dates in both orders are refused', () => {
 
 test('a number whose mark reads both ways is refused', () => {
   expect(() => parseSleepExport(ORIGINAL.replace('25230.5', '25,230'))).toThrow(
-    '“25,230” on line 2 is ambiguous',
+    '"25,230" on line 2 is ambiguous',
   );
 });
 
@@ -82,5 +82,5 @@ test.each(['1.772.661.600.250', '1,772,661,600,250', '1772661600250.0', '1.77266
 );
 
 test('a timestamp that a spreadsheet has rounded is refused', () => {
-  expect(() => parsePleesStart('1.77266E+12')).toThrow('“1.77266E+12” on line 2 was rounded');
+  expect(() => parsePleesStart('1.77266E+12')).toThrow('"1.77266E+12" on line 2 was rounded');
 });

@@ -62,6 +62,7 @@ test('the export imports again with its times, values and text', () => {
   expect(parseSleepExport(formatCsv({ type: 'night', note }, tagNames))).toEqual({
     appName: 'Nap Timer Alarm',
     skippedRows: [],
+    unreadableValues: [],
     sessions: [
       {
         type: 'night',

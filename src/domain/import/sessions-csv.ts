@@ -69,7 +69,6 @@ export const SESSIONS_CSV_FORMAT: ExportFormat = {
   headerNames: Object.fromEntries(Object.entries(HEADER_NAMES).map(([key, name]) => [key, [name]])),
   requiredColumns: ['start', 'end', 'timeZone'],
   timeEncoding: 'wallClock',
-  hasAuxiliaryRows: false,
   readDetails({ type, planned, latency, asleep, mood, tags, note }) {
     const plannedSleepMin = parseAmount(planned);
     const tagRows = Papa.parse<string[]>(unescapeFormula(tags.text), { delimiter: TAG_DELIMITER });

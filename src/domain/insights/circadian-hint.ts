@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { HOUR_MS, type Instant } from '../time/units';
 import type { InsightSession } from './insight-session';
-import { findTypicalMinuteOfDay, getMinuteOfDay, roundMinuteOfDay } from './wall-clock';
+import { findTypicalMinuteOfDay, getMinuteOfDay, roundMinuteOfDay } from './minute-of-day';
 
 /** The hint is shown while there are fewer rated naps than this. */
 export const HINT_RATED_NAP_LIMIT = 5;

@@ -1,5 +1,4 @@
 import type { CompletedSession } from '../sessions/session';
-import { MINUTE_MS } from '../time/units';
 
 /** The fields of a completed session that the statistics read. */
 export interface InsightSession extends Pick<
@@ -21,7 +20,3 @@ export interface InsightSession extends Pick<
 }
 
 export type Metric = 'latencyMin' | 'asleepMin' | 'efficiency' | 'mood';
-
-export function getInBedMin({ startedAt, wokeAt }: InsightSession): number {
-  return (wokeAt - startedAt) / MINUTE_MS;
-}

@@ -1,5 +1,6 @@
+import { getInBedMin } from '../sessions/session';
 import { HOUR_MS } from '../time/units';
-import { getInBedMin, type InsightSession, type Metric } from './insight-session';
+import type { InsightSession, Metric } from './insight-session';
 import { type Comparison, computeAverage, computeMedian } from './statistics';
 
 const MAX_NAP_TO_NIGHT_GAP_MS = 12 * HOUR_MS;

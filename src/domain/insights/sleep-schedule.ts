@@ -1,8 +1,9 @@
+import { getInBedMin } from '../sessions/session';
 import { convertToWallClock, getSessionZone } from '../time/session-zone';
 import { type Instant, MINUTE_MS } from '../time/units';
-import { getInBedMin, type InsightSession } from './insight-session';
+import type { InsightSession } from './insight-session';
+import { findTypicalMinuteOfDay, getMinuteOfDay, wrapMinuteOfDay } from './minute-of-day';
 import { computeMean, MIN_SESSION_COUNT } from './statistics';
-import { findTypicalMinuteOfDay, getMinuteOfDay, wrapMinuteOfDay } from './wall-clock';
 
 export const RECENT_NIGHT_COUNT = 7;
 

@@ -34,10 +34,13 @@ export function createAverage(sum: number, sessionCount: number): Average {
   return { mean: sessionCount < MIN_SESSION_COUNT ? null : sum / sessionCount, sessionCount };
 }
 
+export function averageValues(values: readonly number[]): Average {
+  return createAverage(computeSum(values), values.length);
+}
+
 /** Skips the sessions whose `metric` is null. */
 export function computeAverage(sessions: readonly InsightSession[], metric: Metric): Average {
-  const values = listValues(sessions, metric);
-  return createAverage(computeSum(values), values.length);
+  return averageValues(listValues(sessions, metric));
 }
 
 /** The averages of one metric in a group of sessions and in the group it is compared with. */

@@ -1,3 +1,4 @@
+import { getDayNumber } from '../time/session-zone';
 import type { Instant } from '../time/units';
 import type { InsightSession, Metric } from './insight-session';
 import {
@@ -7,7 +8,6 @@ import {
   groupByKeys,
   listValues,
 } from './statistics';
-import { getDayNumber } from './wall-clock';
 
 export const PERIOD_DAY_COUNTS = [7, 30] as const;
 export type PeriodDayCount = (typeof PERIOD_DAY_COUNTS)[number];

@@ -1,5 +1,5 @@
 import type { Sensitivity } from '../detection/epoch';
-import type { Instant } from '../time/units';
+import { DAY_MS, type Instant, MINUTE_MS } from '../time/units';
 
 export const SESSION_TYPES = ['nap', 'night'] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
@@ -25,6 +25,9 @@ export const MOODS = [1, 2, 3, 4, 5] as const;
 export type Mood = (typeof MOODS)[number];
 
 export const MAX_NOTE_LENGTH = 280;
+
+/** The longest session that can be added by hand or imported. */
+export const MAX_SESSION_MS = DAY_MS;
 
 export interface Session {
   id: string;
@@ -101,4 +104,15 @@ export function createSession(fields: RequiredSessionFields & Partial<Session>):
     note: null,
     ...fields,
   };
+}
+
+export function isCompleted(session: Session | null): session is CompletedSession {
+  return session?.state === 'completed';
+}
+
+export function getInBedMin({
+  startedAt,
+  wokeAt,
+}: Pick<CompletedSession, 'startedAt' | 'wokeAt'>): number {
+  return (wokeAt - startedAt) / MINUTE_MS;
 }

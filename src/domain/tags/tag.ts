@@ -1,5 +1,6 @@
 import { string } from 'yup';
 
+import { countCodePoints } from '../text-length';
 import type { Instant } from '../time/units';
 
 export const MAX_TAG_NAME_LENGTH = 60;
@@ -25,7 +26,7 @@ export const tagNameSchema = string()
   .test(
     'maxLength',
     `Use ${MAX_TAG_NAME_LENGTH} characters or fewer.`,
-    (name) => [...name].length <= MAX_TAG_NAME_LENGTH,
+    (name) => countCodePoints(name) <= MAX_TAG_NAME_LENGTH,
   );
 
 export interface TagWithUsage extends Tag {
@@ -54,8 +55,8 @@ export function selectVisibleTags<T extends Tag>(
 ): T[] {
   const unselectedTags = tags.filter((tag) => !selectedTagIds.includes(tag.id));
   const selectedCount = tags.length - unselectedTags.length;
-  const hiddenTags = unselectedTags.slice(Math.max(0, maxCount - selectedCount));
-  return tags.filter((tag) => !hiddenTags.includes(tag));
+  const hiddenTags = new Set(unselectedTags.slice(Math.max(0, maxCount - selectedCount)));
+  return tags.filter((tag) => !hiddenTags.has(tag));
 }
 
 export function sortTagsByName<T extends Tag>(tags: readonly T[]): T[] {

@@ -26,6 +26,11 @@ export function convertToWallClock(instant: Instant, zone: SessionZone): WallClo
   return instant + getZoneOffsetMin(instant, zone) * MINUTE_MS;
 }
 
+/** Calendar days from 1970-01-01 to `instant` in `zone`. */
+export function getDayNumber(instant: Instant, zone: SessionZone): number {
+  return Math.floor(convertToWallClock(instant, zone) / DAY_MS);
+}
+
 /** A repeated time resolves to the occurrence nearest `referenceAt`; a skipped time moves forward. */
 export function convertToInstant(
   wallClockMs: WallClockMs,

@@ -71,11 +71,16 @@ test('a file that is imported twice has 0 to add and 3 already here', async () =
 test.each([
   ['2027-01-05 01:00;2027-01-05 02:00', 'Overlaps another session: 1. Tue 5 Jan'],
   ['2027-02-01 01:00;2027-02-01 02:00', 'Ends in the future: 1. Mon 1 Feb'],
-  ['soon;later', 'Unreadable date or time: 1. Line 5: “soon”'],
+  ['soon;later', 'Unreadable date or time: 1. Line 5: "soon"'],
   ['x\nx\nx\nx', 'No start or end time: 4. Lines 5, 6, 7 and 1 more'],
 ])('the rows %j are reported as "%s"', async (rows, label) => {
   await chooseFile(`${THREE_NIGHTS_CSV}\n${rows}`);
   expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test('an unreadable optional value is reported with its line', async () => {
+  await chooseFile('Start;End;Mood\n2027-01-04 23:00;2027-01-05 07:00;Gut');
+  expect(screen.getByLabelText(/^Unreadable values: 1. Line 2: "Gut"/)).toBeOnTheScreen();
 });
 
 test('alarms beyond the limit of 30 are reported', async () => {

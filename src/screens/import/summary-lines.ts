@@ -2,7 +2,7 @@ import type { IconName } from '../../components/icon';
 import { MAX_ALARM_COUNT } from '../../domain/alarms/alarm';
 import type { BackupSession } from '../../domain/backup/backup';
 import { quoteValue } from '../../domain/import/import-error';
-import type { SkippedRow, SkipReason } from '../../domain/import/parse-sleep-export';
+import type { FileValue, SkipReason } from '../../domain/import/parse-sleep-export';
 import type { ImportReport, MergePlan } from '../../domain/import/plan-merge';
 import { formatDate } from '../../domain/time/format-time';
 import type { Instant } from '../../domain/time/units';
@@ -45,6 +45,7 @@ export function listAddedLines({ sessions, addedTags, addedAlarms }: MergePlan):
 export function listOmittedLines({ content, plan }: ImportReport, now: Instant): SummaryLine[] {
   const { present, overlapping, future } = plan.sessions;
   const skippedRows = content.kind === 'sleepExport' ? content.skippedRows : [];
+  const unreadableValues = content.kind === 'sleepExport' ? content.unreadableValues : [];
   const lines: SummaryLine[] = [
     { title: 'Sessions already here', count: present.length },
     {
@@ -57,6 +58,11 @@ export function listOmittedLines({ content, plan }: ImportReport, now: Instant):
       const rows = skippedRows.filter((row) => row.reason === reason);
       return { title, count: rows.length, detail: describeRows(rows) };
     }),
+    {
+      title: 'Unreadable values',
+      count: unreadableValues.length,
+      detail: `${describeRows(unreadableValues)}. The rest of the row is kept.`,
+    },
     { title: 'Alarms already here', count: plan.presentAlarmCount },
     {
       title: 'Alarms over the limit',
@@ -82,11 +88,12 @@ function listDates(sessions: BackupSession[], now: Instant): string {
   return listExamples(sessions, (session) => formatSessionDate(session, now));
 }
 
-function describeRows(rows: SkippedRow[]): string {
-  const lineNumbers = listExamples(rows, ({ lineNumber }) => String(lineNumber));
-  const value = rows[0]?.value;
-  if (rows.length === 1) return `Line ${lineNumbers}${value ? `: ${quoteValue(value)}` : ''}`;
-  return `Lines ${lineNumbers}${value ? `, such as ${quoteValue(value)}` : ''}`;
+function describeRows(values: FileValue[]): string {
+  const lineNumbers = [...new Set(values.map(({ lineNumber }) => lineNumber))];
+  const lines = listExamples(lineNumbers, String);
+  const value = values[0]?.value;
+  if (lineNumbers.length === 1) return `Line ${lines}${value ? `: ${quoteValue(value)}` : ''}`;
+  return `Lines ${lines}${value ? `, such as ${quoteValue(value)}` : ''}`;
 }
 
 /** "a, b, c and 4 more". */

@@ -10,8 +10,9 @@ import { TextField } from '../../components/text-field';
 import { getValidationError } from '../../domain/get-validation-error';
 import { summarizeSession } from '../../domain/history/describe-session';
 import type { SessionDetail } from '../../domain/history/history';
-import { countNoteLength, noteSchema } from '../../domain/history/rating';
+import { noteSchema } from '../../domain/history/rating';
 import { MAX_NOTE_LENGTH } from '../../domain/sessions/session';
+import { countCodePoints } from '../../domain/text-length';
 import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
 import { spacing } from '../../theme';
@@ -104,7 +105,7 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
           value={note}
           onChangeText={setNote}
           placeholder="Anything worth remembering?"
-          suffix={`${countNoteLength(note)} / ${MAX_NOTE_LENGTH}`}
+          suffix={`${countCodePoints(note)} / ${MAX_NOTE_LENGTH}`}
           error={noteError}
         />
       </View>

@@ -5,9 +5,8 @@ import { Card } from '../../components/card';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import { compareLatency } from '../../domain/history/describe-session';
-import { getInBedMin } from '../../domain/history/history';
 import { type Interval, sumDurationMin } from '../../domain/history/movement';
-import type { CompletedSession } from '../../domain/sessions/session';
+import { type CompletedSession, getInBedMin } from '../../domain/sessions/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { type ColorName, spacing } from '../../theme';
 

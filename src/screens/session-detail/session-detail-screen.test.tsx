@@ -88,7 +88,7 @@ test.each([
 
 test('an alarm other than the countdown is explained', async () => {
   await openDetail(buildTrackedNap({ alarmReason: 'deadline', alarmFiredAt: endedAt }));
-  expect(screen.getByText('The alarm rang at your “Wake me by” time.')).toBeOnTheScreen();
+  expect(screen.getByText('The alarm rang at your "Wake me by" time.')).toBeOnTheScreen();
 });
 
 test('a session from another zone shows its own local times', async () => {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { DurationHero } from '../../components/duration-hero';
 import { Text } from '../../components/text';
 import { describeSleep } from '../../domain/history/describe-session';
-import { getInBedMin, getSleepOutcome } from '../../domain/history/history';
-import type { CompletedSession } from '../../domain/sessions/session';
+import { getSleepOutcome } from '../../domain/history/history';
+import { type CompletedSession, getInBedMin } from '../../domain/sessions/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { spacing } from '../../theme';
 

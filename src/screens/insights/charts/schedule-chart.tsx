@@ -2,8 +2,8 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { convertToTimeOfDay } from '../../../domain/insights/minute-of-day';
 import type { NightBar, SleepSchedule } from '../../../domain/insights/sleep-schedule';
-import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
 import { formatDuration } from '../../../domain/time/format-duration';
 import { formatDate } from '../../../domain/time/format-time';
 import { HOUR_MS } from '../../../domain/time/units';

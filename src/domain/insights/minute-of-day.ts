@@ -10,11 +10,6 @@ const ROUNDING_STEP_MIN = 5;
 /** The mean resultant length at a circular standard deviation of about 2.2 h. */
 const MIN_CONCENTRATION = 0.85;
 
-/** Calendar days from 1970-01-01 to `instant` in `zone`. */
-export function getDayNumber(instant: Instant, zone: SessionZone): number {
-  return Math.floor(convertToWallClock(instant, zone) / DAY_MS);
-}
-
 /** Whole minutes from midnight to `instant` in `zone`. */
 export function getMinuteOfDay(instant: Instant, zone: SessionZone): number {
   return wrapMinuteOfDay(Math.floor(convertToWallClock(instant, zone) / MINUTE_MS));
