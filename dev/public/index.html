@@ -33,6 +33,14 @@
       textarea {
         outline: none;
       }
+      /* On a phone, nested text of another size does not make its line taller. */
+      [dir='auto'] > span {
+        line-height: 0 !important;
+      }
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web draws a small Material switch; these rules give it the iOS shape. */
       div:has(> input[role='switch']) {
         width: 51px !important;
@@ -43,16 +51,16 @@
         border-radius: 16px !important;
       }
       div:has(> input[role='switch']) > div:nth-child(2) {
-        width: 27px !important;
-        height: 27px !important;
-        top: 2px !important;
-        left: 2px !important;
+        width: 25px !important;
+        height: 25px !important;
+        top: 3px !important;
+        left: 3px !important;
         margin: 0 !important;
         box-shadow: none !important;
       }
       div:has(> input[role='switch']:checked) > div:nth-child(2) {
-        left: 22px !important;
-        background: #f4f2ee !important;
+        left: 23px !important;
+        background: #000 !important;
       }
     </style>
     <script>

@@ -11,7 +11,6 @@ interface IconButtonProps {
   label: string;
   onPress: () => unknown;
   isPrimary?: boolean;
-  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -19,12 +18,10 @@ export function IconButton({
   label,
   onPress,
   isPrimary = false,
-  isDisabled,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isPrimary && styles.primary]}
     >

@@ -19,7 +19,6 @@ export interface ListRowProps {
   onPress?: () => unknown;
   /** Makes a pressable row one option of a radio group, with a check mark when true. */
   isChecked?: boolean;
-  isDisabled?: boolean;
 }
 
 export function ListRow({
@@ -32,7 +31,6 @@ export function ListRow({
   trailing,
   onPress,
   isChecked,
-  isDisabled,
 }: ListRowProps): ReactElement {
   const isOption = isChecked !== undefined;
   const indicator = isOption
@@ -62,7 +60,6 @@ export function ListRow({
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       haptic={isOption ? 'selection' : undefined}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={styles.row}
     >
