@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, radii, spacing } from '../theme';
+import { getTint, PINNED_FONT_SCALE, radii, spacing } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -24,7 +24,12 @@ export function Banner({ message, tone = 'info', icon }: BannerProps): ReactElem
   return (
     <View accessible role="alert" style={[styles.banner, { backgroundColor: getTint(color, 0.1) }]}>
       <Icon name={icon ?? toneIcon} size={18} color={color} />
-      <Text variant="secondary" color={textColor} style={styles.message}>
+      <Text
+        variant="secondary"
+        color={textColor}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

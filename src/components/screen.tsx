@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useId } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors, SCREEN_MARGIN, spacing } from '../theme';
+import { EdgeFade } from './edge-fade';
 
 interface ScreenProps {
   children: ReactNode;
@@ -20,83 +20,61 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The tab bar covers the bottom inset. */
   hasTabBar?: boolean;
-  /** Pass false when the content is a list that scrolls by itself. */
-  isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
-/** The frame of every screen: safe area, margins, scrolling and keyboard avoidance. */
+/** The frame of a screen: safe area, margins, scrolling and keyboard avoidance. */
 export function Screen({
   children,
   header,
   footer,
   hasTabBar = false,
-  isScrollable = true,
   contentStyle,
+  scrollViewRef,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const safeArea = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const bottomPadding = { paddingBottom: bottomInset + spacing.lg };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.fill, safeArea]}>
-        {header ? <View style={styles.header}>{header}</View> : null}
-        {isScrollable ? (
-          <ScrollView
-            contentContainerStyle={[styles.content, styles.scrollContent, contentStyle]}
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill, contentStyle]}>{children}</View>
-        )}
-        {footer ? (
-          <View>
-            <ContentFade />
-            <View style={styles.footer}>{footer}</View>
-          </View>
-        ) : null}
-      </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap below the footer.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {header ? (
+        <View style={styles.header}>
+          {header}
+          <EdgeFade edge="bottom" />
+        </View>
+      ) : null}
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={[styles.content, !footer && bottomPadding, contentStyle]}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+      >
+        {children}
+      </ScrollView>
+      {footer ? (
+        <View style={[styles.footer, bottomPadding]}>
+          <EdgeFade edge="top" />
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
-  );
-}
-
-/** Softens the edge at which content scrolls behind the footer. */
-function ContentFade(): ReactElement {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.fade}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm, gap: spacing.md },
-  content: { paddingHorizontal: SCREEN_MARGIN, gap: spacing.md },
-  scrollContent: { flexGrow: 1, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  fade: {
-    position: 'absolute',
-    top: -spacing.lg,
-    width: '100%',
-    height: spacing.lg,
-    pointerEvents: 'none',
-  },
-  footer: {
+  header: { zIndex: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, gap: spacing.md },
+  content: {
+    flexGrow: 1,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    gap: spacing.md,
   },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, gap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MOTION_MS, PINNED_FONT_SCALE, radii, SCREEN_MARGIN, spacing } from '../theme';
+import { EdgeFade } from './edge-fade';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -34,6 +35,8 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be a gap below the footer.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
     >
       <Animated.View entering={FadeIn.duration(MOTION_MS)} style={styles.scrim}>
@@ -62,6 +65,7 @@ export function SheetPanel({
             {title}
           </Text>
           {hasCloseButton && <IconButton icon="x" label="Close" onPress={onClose} />}
+          <EdgeFade edge="bottom" />
         </View>
         <ScrollView
           alwaysBounceVertical={false}
@@ -72,7 +76,12 @@ export function SheetPanel({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <EdgeFade edge="top" />
+            {footer}
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -95,15 +104,15 @@ const styles = StyleSheet.create({
   },
   dimPanel: { borderColor: colors.sessionOutline },
   header: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
   },
   title: { flex: 1, paddingTop: spacing.xs },
   scrollView: { flexGrow: 0 },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs, gap: spacing.md },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.lg, gap: spacing.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md, gap: spacing.md },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, gap: spacing.sm },
 });

@@ -4,7 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, MOTION_MS, radii, spacing } from '../theme';
+import { colors, MOTION_MS, PINNED_FONT_SCALE, radii, spacing } from '../theme';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -14,15 +14,24 @@ type ToastCardProps = ToastConfigParams<{ onUndo?: () => void }>;
 
 function ToastCard({ type, text1, props: { onUndo }, hide }: ToastCardProps): ReactElement {
   useAnnouncement(text1);
+  const insets = useSafeAreaInsets();
   const isError = type === 'error';
   return (
-    <Animated.View entering={FadeInUp.duration(MOTION_MS)} style={styles.card}>
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_MS)}
+      style={[styles.card, { marginTop: insets.top }]}
+    >
       <Icon
         name={isError ? 'circle-alert' : 'check'}
         size={20}
         color={isError ? 'negative' : 'nap'}
       />
-      <Text role="alert" onPress={() => hide()} style={styles.message}>
+      <Text
+        role="alert"
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        onPress={() => hide()}
+        style={styles.message}
+      >
         {text1}
       </Text>
       {onUndo && (
@@ -48,11 +57,10 @@ function renderToast(params: ToastCardProps): ReactElement | null {
 const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + spacing.xs}
+      topOffset={spacing.xs}
       // The library's own animation ignores Reduce Motion, so the card animates itself.
       animationConfig={{ type: 'timing', duration: 0 }}
     />
