@@ -70,7 +70,6 @@ export function createDevPhone(defaults: DevPhoneDefaults = {}): DevPhone {
 
   function applyOptions(): void {
     const { databaseFault, permission } = options;
-    scheduler.permission = permission;
     scheduler.promptAnswer = permission === 'denied' ? 'denied' : 'granted';
     scheduler.restrictions = options.restrictions;
     scheduler.isFailing = options.isSchedulingFailing;
@@ -82,6 +81,7 @@ export function createDevPhone(defaults: DevPhoneDefaults = {}): DevPhone {
     faultySqlite.gate =
       databaseFault === 'stalled' ? new Promise((resolve) => (resumeDatabase = resolve)) : null;
   }
+  scheduler.permission = options.permission;
   applyOptions();
   appLifecycle.subscribe(device.lifecycle.setInForeground);
 
@@ -118,6 +118,8 @@ export function createDevPhone(defaults: DevPhoneDefaults = {}): DevPhone {
     setOptions(changes) {
       options = { ...options, ...changes };
       optionStore.write(JSON.stringify(options));
+      // Changing another option keeps the answer given to the permission prompt.
+      scheduler.permission = changes.permission ?? scheduler.permission;
       applyOptions();
       if (SYSTEM_OPTION_NAMES.some((name) => name in changes)) {
         device.lifecycle.setInForeground(false);
