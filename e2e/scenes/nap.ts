@@ -44,6 +44,11 @@ export const scenes: Scene[] = [
       await capture('plain-timer');
     },
   },
+  {
+    name: 'other-alarm',
+    seed: { alarms: [{ hour: 14, minute: 15 }], settings: { isQuietWakeEnabled: true } },
+    options: { locale: TWELVE_HOUR_LOCALE },
+  },
   { name: 'no-sensor', options: { isSensorPresent: false } },
   {
     name: 'refused',

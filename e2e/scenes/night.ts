@@ -42,5 +42,6 @@ export const scenes: Scene[] = [
       await capture();
     },
   },
+  { ...BEDTIME, name: 'distant', seed: { settings: { nightWakeTime: { hour: 15, minute: 30 } } } },
   { ...BEDTIME, name: 'no-sensor', options: { isSensorPresent: false } },
 ];

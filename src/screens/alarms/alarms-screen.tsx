@@ -40,7 +40,7 @@ export function AlarmsScreen(): ReactElement {
       {nextAlarmAt !== null && (
         <>
           <NotificationsOffCard onBlocked={() => setIsNoticeVisible(true)} />
-          <AlarmRiskLine />
+          <AlarmRiskLine isCard />
         </>
       )}
       {sortAlarms(alarms).map((alarm) => (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
-import { Card } from '../../components/card';
 import { Chip } from '../../components/chip';
 import { Numeral } from '../../components/numeral';
 import { Screen } from '../../components/screen';
@@ -15,11 +14,10 @@ import { useTimeFormat } from '../../hooks/use-time-format';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { CircadianHintCard } from '../shared/circadian-hint-card';
 import { DEADLINE_ERROR_MESSAGES } from '../shared/deadline-error-messages';
-import { describeLatestAlarm } from '../shared/describe-latest-alarm';
 import { NO_SENSOR_MESSAGES } from '../shared/no-sensor-messages';
 import { StartFooter } from '../shared/start-footer';
 import { TagPicker } from '../shared/tag-picker';
-import { DeadlineRow } from './deadline-row';
+import { DeadlineCard } from './deadline-card';
 import { DurationPicker } from './duration-picker';
 import { NapTimeline } from './nap-timeline';
 import { useNapSetup } from './use-nap-setup';
@@ -35,15 +33,10 @@ export function NapScreen(): ReactElement {
   const { plannedSleepMin, deadlineAt } = setup;
   const isPlainTimer = setup.isPlainTimer || isSensorMissing;
   const deadlineError = getDeadlineError(setup, now);
-
-  function describeAlarm(): string {
-    if (deadlineError) return 'Change the "Wake me by" time to start';
-    const source = isPlainTimer ? 'timer' : 'sensor';
-    const plan = { ...setup, source, startedAt: now, wakeTargetAt: null } as const;
-    const latestAlarm = describeLatestAlarm(getLatestAlarmAt(plan), formatTime);
-    const sleepMin = getShortenedSleepMin(plannedSleepMin, deadlineAt, now);
-    return sleepMin === null ? latestAlarm : `At most ${sleepMin} min of sleep\n${latestAlarm}`;
-  }
+  const source = isPlainTimer ? 'timer' : 'sensor';
+  const shortenedSleepMin = deadlineError
+    ? null
+    : getShortenedSleepMin(plannedSleepMin, deadlineAt, now);
 
   return (
     <Screen
@@ -67,9 +60,10 @@ export function NapScreen(): ReactElement {
       footer={
         <StartFooter
           sessionType="nap"
-          summary={describeAlarm()}
+          latestAlarmAt={getLatestAlarmAt({ ...setup, source, startedAt: now, wakeTargetAt: null })}
+          error={deadlineError && 'Change the "Wake me by" time to start'}
+          warning={shortenedSleepMin === null ? null : `At most ${shortenedSleepMin} min of sleep`}
           usesSensor={!isPlainTimer}
-          isValid={!deadlineError}
           createSetup={createSetup}
         />
       }
@@ -93,15 +87,13 @@ export function NapScreen(): ReactElement {
         durationMin={plannedSleepMin}
         onChange={(durationMin) => change({ plannedSleepMin: durationMin })}
       />
-      <Card isList>
-        <DeadlineRow
-          deadlineAt={deadlineAt}
-          now={now}
-          error={deadlineError && DEADLINE_ERROR_MESSAGES[deadlineError]}
-          onToggle={toggleDeadline}
-          onPick={pickDeadline}
-        />
-      </Card>
+      <DeadlineCard
+        deadlineAt={deadlineAt}
+        now={now}
+        error={deadlineError && DEADLINE_ERROR_MESSAGES[deadlineError]}
+        onToggle={toggleDeadline}
+        onPick={pickDeadline}
+      />
       <TagPicker selectedTagIds={setup.tagIds} onChange={(tagIds) => change({ tagIds })} />
       <CircadianHintCard />
     </Screen>
@@ -109,6 +101,6 @@ export function NapScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { marginTop: -spacing.sm, marginBottom: spacing.xs },
-  duration: { textAlign: 'center', marginBottom: -spacing.sm },
+  hero: { marginTop: -spacing.md },
+  duration: { textAlign: 'center' },
 });

@@ -38,8 +38,10 @@ interface DialFaceProps {
 /** The 24-hour track, with an arc from now to the wake time. */
 export function DialFace({ size, startTurns, endTurns }: DialFaceProps): ReactElement {
   const sweepTurns = endTurns === null ? 1 / 3 : (endTurns - startTurns + 1) % 1;
-  const start = getPointAt(TRACK, startTurns);
-  const end = getPointAt(TRACK, startTurns + sweepTurns);
+  // The ends of an arc over half a turn approach each other, which would compress the gradient.
+  const overhangTurns = Math.max(0, sweepTurns - 0.5) / 2;
+  const start = getPointAt(TRACK, startTurns + overhangTurns);
+  const end = getPointAt(TRACK, startTurns + sweepTurns - overhangTurns);
   return (
     <Svg
       aria-hidden

@@ -10,6 +10,8 @@ import { illustrationColors, radii } from '../../theme';
 import { DIAL_SIZE, getDialTime, getDialTurns, TRACK, TRACK_WIDTH } from './dial-geometry';
 
 const MARKER_SIZE = 56;
+/** The size of a marker's icon, as a fraction of the dial's diameter. */
+const ICON_SIZE_RATIO = 0.065;
 
 interface MarkerProps {
   dialSize: number;
@@ -19,7 +21,7 @@ interface MarkerProps {
 export function BedtimeMarker(props: MarkerProps): ReactElement {
   return (
     <View style={[styles.marker, getMarkerPosition(props)]}>
-      <Icon name="moon" size={20} color="onAccent" />
+      <Icon name="moon" size={props.dialSize * ICON_SIZE_RATIO} color="onAccent" />
     </View>
   );
 }
@@ -54,7 +56,7 @@ export function WakeHandle({
     <GestureDetector gesture={drag}>
       <View collapsable={false} style={[styles.marker, getMarkerPosition({ dialSize, time })]}>
         <View style={[styles.knob, { width: (TRACK_WIDTH * dialSize) / DIAL_SIZE }]}>
-          <Icon name="alarm-clock" size={20} color="onAccent" />
+          <Icon name="alarm-clock" size={dialSize * ICON_SIZE_RATIO} color="onAccent" />
         </View>
       </View>
     </GestureDetector>

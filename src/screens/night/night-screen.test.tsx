@@ -48,6 +48,16 @@ test('disables Start for a wake time under 5 min away', async () => {
   expect(screen.getByRole('button', { name: 'Start night' })).toBeDisabled();
 });
 
+test('questions a wake time over 14 h away', async () => {
+  await pickWakeTime(await renderApp(BEDTIME), '13:01');
+  expect(screen.getByText(/over 14 hours away/)).toBeOnTheScreen();
+});
+
+test('does not question a wake time exactly 14 h away', async () => {
+  await pickWakeTime(await renderApp(BEDTIME), '13:00');
+  expect(screen.queryByText(/over 14 hours away/)).toBeNull();
+});
+
 test('schedules nothing for a night without an alarm', async () => {
   const app = await renderApp(BEDTIME);
   await app.press('No alarm', 'radio');

@@ -11,17 +11,19 @@ import { getNextTimeOfDay } from '../../domain/alarms/next-occurrence';
 import { GENTLE_WAKE_WINDOW_MS } from '../../domain/sessions/session-alarm';
 import { getDeadlineError, type NightSetup } from '../../domain/sessions/session-setup';
 import type { TimeOfDay } from '../../domain/time/local-time';
-import type { Instant } from '../../domain/time/units';
+import { HOUR_MS, type Instant } from '../../domain/time/units';
 import { useReadiness } from '../../hooks/use-readiness';
 import { useSettings } from '../../hooks/use-settings';
 import { useTimeFormat } from '../../hooks/use-time-format';
 import { DEADLINE_ERROR_MESSAGES } from '../shared/deadline-error-messages';
-import { describeLatestAlarm } from '../shared/describe-latest-alarm';
 import { NO_SENSOR_MESSAGES } from '../shared/no-sensor-messages';
 import { StartFooter } from '../shared/start-footer';
 import { TagPicker } from '../shared/tag-picker';
 import { useSetupNow } from '../shared/use-setup-now';
 import { NightDial } from './night-dial';
+
+/** A wake time further away is probably left over from another shift, or has AM and PM swapped. */
+const DISTANT_WAKE_HOURS = 14;
 
 const ALARM_OPTIONS = [
   { value: true, label: 'Wake time' },
@@ -47,6 +49,8 @@ export function NightScreen(): ReactElement {
   const setup = getSetupAt(now);
   const { wakeTargetAt } = setup;
   const deadlineError = getDeadlineError(setup, now);
+  const isWakeTimeDistant =
+    wakeTargetAt !== null && wakeTargetAt - now > DISTANT_WAKE_HOURS * HOUR_MS;
 
   return (
     <Screen
@@ -55,14 +59,14 @@ export function NightScreen(): ReactElement {
       footer={
         <StartFooter
           sessionType="night"
-          summary={
-            deadlineError
-              ? 'Change the wake time to start'
-              : describeLatestAlarm(wakeTargetAt, formatTime)
+          latestAlarmAt={wakeTargetAt}
+          error={deadlineError && 'Change the wake time to start'}
+          warning={
+            isWakeTimeDistant
+              ? `That's over ${DISTANT_WAKE_HOURS} hours away. Is the time right?`
+              : null
           }
-          hasAlarm={hasAlarm}
           usesSensor={!isSensorMissing}
-          isValid={!deadlineError}
           createSetup={() => getSetupAt(refreshNow())}
         />
       }

@@ -7,7 +7,7 @@ import { Touchable } from '../../components/touchable';
 import type { SessionType } from '../../domain/sessions/session';
 import { type AlarmRisk, useReadiness } from '../../hooks/use-readiness';
 import { useServices } from '../../hooks/use-services';
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, getTint, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
 const RISK_MESSAGES: Record<AlarmRisk, string> = {
   channelBlocked: 'Alarm notifications are turned off',
@@ -18,10 +18,15 @@ const RISK_MESSAGES: Record<AlarmRisk, string> = {
 interface AlarmRiskLineProps {
   /** Without it, for regular alarms, the battery is not considered. */
   sessionType?: SessionType;
+  /** Gives the line a background, for a list of cards. */
+  isCard?: boolean;
 }
 
 /** The most serious threat to an alarm, if there is one. It opens the system page that fixes it. */
-export function AlarmRiskLine({ sessionType }: AlarmRiskLineProps): ReactElement | null {
+export function AlarmRiskLine({
+  sessionType,
+  isCard = false,
+}: AlarmRiskLineProps): ReactElement | null {
   const { readiness } = useServices();
   const risk = useReadiness(sessionType)?.risks[0];
   if (!risk) return null;
@@ -51,7 +56,7 @@ export function AlarmRiskLine({ sessionType }: AlarmRiskLineProps): ReactElement
       aria-label={RISK_MESSAGES[risk]}
       accessibilityHint="Opens your phone's settings"
       onPress={() => readiness.openSettings(risk)}
-      style={[styles.line, styles.target]}
+      style={[styles.line, styles.target, isCard && styles.card]}
     >
       {content}
       <Icon name="chevron-right" size={16} color="negative" />
@@ -62,5 +67,10 @@ export function AlarmRiskLine({ sessionType }: AlarmRiskLineProps): ReactElement
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   target: { minHeight: MIN_TOUCH_SIZE },
+  card: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.chip,
+    backgroundColor: getTint('negative', 0.1),
+  },
   message: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { MAX_NIGHT_MS } from '../../domain/sessions/session-alarm';
+import { preventLineBreaks } from '../../domain/time/prevent-line-breaks';
 import { HOUR_MS, type Instant } from '../../domain/time/units';
 
 /** The promise that both setup screens and Active Session make about the alarm. */
@@ -7,6 +8,6 @@ export function describeLatestAlarm(
   formatTime: (instant: Instant) => string,
 ): string {
   return latestAlarmAt === null
-    ? `No alarm · ends by itself after ${MAX_NIGHT_MS / HOUR_MS} h`
-    : `Rings by ${formatTime(latestAlarmAt)} at the latest`;
+    ? `No alarm · ends by itself after ${preventLineBreaks(`${MAX_NIGHT_MS / HOUR_MS} h`)}`
+    : `Rings by ${preventLineBreaks(formatTime(latestAlarmAt))} at the latest`;
 }

@@ -11,11 +11,11 @@ import { useReadiness } from '../../hooks/use-readiness';
 import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.21;
+const ILLUSTRATION_HEIGHT_RATIO = 0.21;
 
 const STILLNESS_TITLES: Record<SessionType, string> = {
-  nap: 'The countdown starts when you’re still',
-  night: 'Sleep counts from when you’re still',
+  nap: "The countdown starts when you're still",
+  night: "Sleep counts from when you're still",
 };
 
 interface FirstRunSheetProps {
@@ -59,25 +59,25 @@ export function FirstRunSheet({
         />
       }
     >
-      <BedIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} accent={sessionType} />
+      <BedIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} accent={sessionType} />
       <View>
         <ListRow
           icon="smartphone"
           iconColor={sessionType}
           title="Phone on the mattress beside you"
-          subtitle="Uncovered, screen on. Not on a nightstand."
+          subtitle="Uncovered, with the screen on."
         />
         <ListRow
           icon="timer"
           iconColor={sessionType}
           title={STILLNESS_TITLES[sessionType]}
-          subtitle="Still, but not asleep yet? Tap “I’m awake”."
+          subtitle={`Not asleep yet? Tap "I'm awake".`}
         />
         <ListRow
           icon="bell"
           iconColor={sessionType}
           title={isPromptDue ? 'Next, allow notifications' : 'Notifications back up the alarm'}
-          subtitle="They ring your alarm if the app gets closed."
+          subtitle="They wake you if the app gets closed."
         />
       </View>
       {readiness?.isSensorAvailable && (

@@ -78,10 +78,34 @@ describe('alarm risk', () => {
     expect(openSettings).toHaveBeenCalledWith('inexactAlarms');
   });
 
-  test('reminds only iPhone users of the volume and the screen', async () => {
+  test('reminds only iPhone users of the volume and of silent mode', async () => {
     await renderApp();
-    const reminders = screen.queryAllByText(/Volume up, screen on/);
+    const reminders = screen.queryAllByText(/Turn the volume up and keep the app open/);
     expect(reminders).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+});
+
+describe('alarm summary', () => {
+  test('names a regular alarm that is due before the latest alarm time', async () => {
+    await renderApp({ seed: { alarms: [{ hour: 14, minute: 49 }] } });
+    expect(screen.getByText('Your 14:49 alarm will still ring')).toBeOnTheScreen();
+  });
+
+  test('leaves out a regular alarm that is due at the latest alarm time', async () => {
+    await renderApp({ seed: { alarms: [{ hour: 14, minute: 50 }] } });
+    expect(screen.queryByText(/will still ring/)).toBeNull();
+  });
+
+  test('names a regular alarm that is due during a night without an alarm', async () => {
+    const seed = { alarms: [{ hour: 5, minute: 45 }] };
+    const app = await renderApp({ path: '/night', now: '2027-01-12T23:00', seed });
+    await app.press('No alarm', 'radio');
+    expect(screen.getByText('Your 05:45 alarm will still ring')).toBeOnTheScreen();
+  });
+
+  test('says that Quiet wake is on', async () => {
+    await renderApp({ seed: { settings: { isQuietWakeEnabled: true } } });
+    expect(screen.getByText('Rings by 14:50 at the latest · Quiet wake')).toBeOnTheScreen();
   });
 });
 

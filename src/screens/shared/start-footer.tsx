@@ -5,11 +5,13 @@ import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import type { SessionType } from '../../domain/sessions/session';
 import type { SessionSetup } from '../../domain/sessions/session-setup';
+import type { Instant } from '../../domain/time/units';
 import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
 import { useSettings } from '../../hooks/use-settings';
-import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AlarmRiskLine } from './alarm-risk-line';
+import { AlarmSummary, NOTE_PROPS } from './alarm-summary';
 import { FirstRunSheet } from './first-run-sheet';
 import { PermissionNotice } from './permission-notice';
 
@@ -18,16 +20,16 @@ const BUTTONS = {
   night: { label: 'Start night', variant: 'night' },
 } as const;
 
-const NOTE_PROPS = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
-
 interface StartFooterProps {
   sessionType: SessionType;
-  /** When the alarm rings at the latest, or why Start is disabled. */
-  summary: string;
-  hasAlarm?: boolean;
+  /** Null for a night without an alarm. */
+  latestAlarmAt: Instant | null;
+  /** Disables Start, and says why. */
+  error: string | null;
+  /** A consequence of a valid setup that the user may not intend. */
+  warning: string | null;
   /** The first-run guide is about detection, so it waits for a session that uses it. */
   usesSensor: boolean;
-  isValid: boolean;
   /** Builds the setup for a start at this moment. */
   createSetup: () => SessionSetup;
 }
@@ -35,13 +37,13 @@ interface StartFooterProps {
 /** The Start button of both setup screens, with the notices that can precede a session. */
 export function StartFooter({
   sessionType,
-  summary,
-  hasAlarm = true,
+  latestAlarmAt,
+  error,
+  warning,
   usesSensor,
-  isValid,
   createSetup,
 }: StartFooterProps): ReactElement {
-  const { platform, session } = useServices();
+  const { session } = useServices();
   const { hasSeenGuide } = useSettings();
   const [openSheet, setOpenSheet] = useState<'guide' | 'permission' | null>(null);
   const { save: start } = useSave(
@@ -53,22 +55,21 @@ export function StartFooter({
     <>
       <View style={styles.notes}>
         <AlarmRiskLine sessionType={sessionType} />
-        <Text variant="secondary" color="secondary" {...NOTE_PROPS}>
-          {summary}
-        </Text>
-        {/* An iPhone rings at its media volume, and stops sensing when it is locked. */}
-        {platform === 'ios' && (
-          <Text variant="caption" color="tertiary" {...NOTE_PROPS}>
-            {hasAlarm
-              ? 'Volume up, screen on: silent mode mutes a closed app'
-              : 'Keep the screen on to track your sleep'}
+        {warning ? (
+          <Text {...NOTE_PROPS} color="nap">
+            {warning}
           </Text>
+        ) : null}
+        {error ? (
+          <Text {...NOTE_PROPS}>{error}</Text>
+        ) : (
+          <AlarmSummary latestAlarmAt={latestAlarmAt} />
         )}
       </View>
       <Button
         {...BUTTONS[sessionType]}
         haptic="impact"
-        isDisabled={!isValid}
+        isDisabled={error !== null}
         onPress={() => (usesSensor && !hasSeenGuide ? setOpenSheet('guide') : start({}))}
       />
       <FirstRunSheet
