@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
       await capture('asleep');
       await app.press("I'm awake");
       await capture('awake');
-      await app.press('Keep sleeping');
+      await app.press('Keep my sleep');
       await app.advanceMinutes(1);
       await capture('faded');
       await app.advanceMinutes(49);

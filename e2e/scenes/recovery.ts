@@ -1,3 +1,20 @@
 import type { Scene } from '../gallery/scene';
 
-export const scenes: Scene[] = [{ name: 'database', options: { databaseFault: 'unavailable' } }];
+export const scenes: Scene[] = [
+  { name: 'database', options: { databaseFault: 'unavailable' } },
+  {
+    name: 'render',
+    async run(app, capture) {
+      await app.callServices((services) => {
+        services.locale.getPreferences = () => {
+          throw new Error('Injected render error.');
+        };
+      });
+      await app.press('Night', 'tab');
+      // The dev server lays its own report of the error over the page.
+      await app.page.addStyleTag({ content: 'body > :not(#root) { display: none !important; }' });
+      await capture();
+      app.problems = app.problems.filter((problem) => !problem.includes('Injected render error'));
+    },
+  },
+];

@@ -39,6 +39,19 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'during-nap',
+    seed: { alarms: [{ hour: 13, minute: 45, label: 'Lecture' }] },
+    options: { motionSource: 'noSamples' },
+    async run(app, capture) {
+      await app.press('Start');
+      await app.advanceMinutes(3);
+      await capture();
+      await app.press('Stop');
+      await app.advanceMinutes(32);
+      await capture('backup');
+    },
+  },
+  {
     name: 'test-alarm',
     async run(app, capture) {
       await app.callServices((services) => services.ringing.startTestAlarm());

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { MOVING, NO_SAMPLES } from '../../../dev/fakes/motion-sources';
 import { renderApp } from '../../../test/render-app';
@@ -46,6 +47,17 @@ test('a snoozed night counts down 5 min', async () => {
   expect(screen.getByRole('timer', { name: '5:00 left · alarm at 13:15' })).toBeOnTheScreen();
 });
 
+test('a night reports the time in bed, which includes its awakenings', async () => {
+  await ringNight();
+  expect(screen.getByText('You were in bed for 10 minutes')).toBeOnTheScreen();
+});
+
+test('a snoozed night cannot be cancelled', async () => {
+  const app = await ringNight();
+  await app.press('Snooze 5 min');
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
 test('a night offers no second snooze', async () => {
   const app = await ringNight();
   await app.press('Snooze 5 min');
@@ -69,6 +81,20 @@ test('one Stop ends alarms due in the same minute and opens Rate Session', async
   const app = await ringNapWithAlarm();
   await app.press('Stop');
   expect(screen.getByRole('heading', { name: 'How do you feel?' })).toBeOnTheScreen();
+});
+
+test('a regular alarm says that the session is still running', async () => {
+  const app = await renderApp({ seed: { alarms: [LECTURE] } });
+  await app.press('Start');
+  await app.advanceMinutes(10);
+  expect(screen.getByText('Your nap is still running')).toBeOnTheScreen();
+});
+
+test('a ringing alarm dismisses the keyboard', async () => {
+  const app = await renderApp({ seed: { alarms: [LECTURE] } });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await app.advanceMinutes(10);
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('stopping a regular alarm returns to the running session, still faded', async () => {

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/button';
@@ -24,13 +24,16 @@ const HORIZON_HEIGHT_RATIO = 0.4;
 export function RingingScreen(): ReactElement | null {
   const { ringing } = useServices();
   const ring = useRuntimeState((state) => state.ring);
+  const runningSessionType = useRuntimeState((state) => state.session?.type);
   const now = useNow();
   const { formatTime, uses24HourClock } = useTimeFormat();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const description = ring && describeRing(ring);
+  const description = ring && describeRing(ring, runningSessionType);
   useAnnouncement(description?.title);
   useBackHandler(true);
+  // A keyboard left open by the screen beneath would cover Stop.
+  useEffect(() => Keyboard.dismiss(), []);
   if (!ring || !description) return null;
 
   return (

@@ -10,6 +10,7 @@ import {
   formatStopwatch,
   formatTimeUntil,
 } from '../../domain/time/format-duration';
+import { preventLineBreaks } from '../../domain/time/prevent-line-breaks';
 import { type Instant, MINUTE_MS } from '../../domain/time/units';
 
 type FormatTime = (instant: Instant) => string;
@@ -26,13 +27,14 @@ export const PHASE_LABELS: Record<SessionPhase, string> = {
 export function describePhase(session: Session, now: Instant, formatTime: FormatTime): string {
   const { startedAt, onsetAt, plannedSleepMin } = session;
   const phase = getSessionPhase(session);
-  const timeInBed = `${formatElapsedTime(startedAt, now)} in bed`;
+  const elapsedTime = formatElapsedTime(startedAt, now);
   if (phase === 'snoozed') return 'A few more minutes';
+  if (phase === 'timer') return `Since ${formatTime(startedAt)} · ${elapsedTime} so far`;
   if (phase === 'settling' && plannedSleepMin !== null) {
     return `Your ${plannedSleepMin} minutes start when you fall asleep`;
   }
-  if (phase === 'settling') return `Waiting for sleep · ${timeInBed}`;
-  return `Since ${formatTime(onsetAt ?? startedAt)} · ${timeInBed}`;
+  if (phase === 'settling') return `Waiting for sleep · ${elapsedTime} in bed`;
+  return `Since ${formatTime(onsetAt ?? startedAt)} · ${elapsedTime} in bed`;
 }
 
 /** The dominant value, and its caption. */
@@ -40,18 +42,22 @@ export function describeReadout(
   session: Session,
   now: Instant,
   formatTime: FormatTime,
-): { value: string; caption: string } {
+): { value: string; caption: string; isTicking: boolean } {
   const { startedAt, wakeTargetAt } = session;
   const countdownEndAt = getCountdownEndAt(session);
   if (countdownEndAt !== null) {
-    const caption = `left · alarm at ${formatTime(countdownEndAt)}`;
-    return { value: formatStopwatch(countdownEndAt - now), caption };
+    const caption = `left · alarm at ${preventLineBreaks(formatTime(countdownEndAt))}`;
+    return { value: formatStopwatch(countdownEndAt - now), caption, isTicking: true };
   }
   if (wakeTargetAt !== null) {
     const caption = `alarm in ${formatTimeUntil(wakeTargetAt, now)}`;
-    return { value: formatTime(wakeTargetAt), caption };
+    return { value: formatTime(wakeTargetAt), caption, isTicking: false };
   }
-  return { value: formatStopwatch(now - startedAt), caption: 'since you lay down' };
+  return {
+    value: formatStopwatch(now - startedAt),
+    caption: 'since you lay down',
+    isTicking: true,
+  };
 }
 
 /** The fraction of the countdown, or of the night, that remains. It is 1 without an alarm. */

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { getPointAt } from '../../components/circle-geometry';
 import { Numeral } from '../../components/numeral';
@@ -22,13 +22,14 @@ const SHIFT_STEP_COUNT = 7;
 interface FadedViewProps {
   phase: SessionPhase;
   onPress: () => void;
+  onScreenReaderPress: () => void;
 }
 
 /**
  * The phase and the time in minutes: a nap's timer, or the clock during a night. It selects
  * primitives, not the session, so that it renders only when what it shows changes.
  */
-export function FadedView({ phase, onPress }: FadedViewProps): ReactElement {
+export function FadedView({ phase, onPress, onScreenReaderPress }: FadedViewProps): ReactElement {
   const napStartedAt = useRuntimeState(({ session }) =>
     session?.type === 'nap' ? session.startedAt : null,
   );
@@ -48,6 +49,10 @@ export function FadedView({ phase, onPress }: FadedViewProps): ReactElement {
     <Touchable
       aria-label={`${PHASE_LABELS[phase]}, ${time}. Show controls`}
       onPress={onPress}
+      // VoiceOver reports its double tap through the first, and TalkBack as the `activate` action.
+      onAccessibilityTap={onScreenReaderPress}
+      accessibilityActions={Platform.OS === 'android' ? [{ name: 'activate' }] : undefined}
+      onAccessibilityAction={onScreenReaderPress}
       style={styles.screen}
     >
       <StatusBar hidden style="light" />

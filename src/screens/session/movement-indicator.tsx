@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '../../components/text';
 import { useServices } from '../../hooks/use-services';
-import { colors } from '../../theme';
+import { colors, COMPACT_FONT_SCALE } from '../../theme';
 
 const BAR_COUNT = 34;
 const BAR_SPACING = 7;
@@ -41,7 +41,7 @@ export const MovementIndicator = memo(function MovementIndicator(): ReactElement
           strokeLinecap="round"
         />
       </Svg>
-      <Text variant="secondary" color="sessionSecondary">
+      <Text variant="secondary" color="sessionSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </View>

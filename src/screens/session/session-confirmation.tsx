@@ -32,8 +32,8 @@ export function SessionConfirmation({
     <ConfirmSheet
       isVisible
       variant="session"
-      {...describeAction(action, sessionType)}
       cancelLabel="Keep sleeping"
+      {...describeAction(action, sessionType)}
       onConfirm={confirmAction}
       onCancel={onClose}
     />
@@ -43,7 +43,7 @@ export function SessionConfirmation({
 function describeAction(
   action: SessionAction,
   sessionType: SessionType,
-): { title: string; message: string; confirmLabel: string } {
+): { title: string; message: string; confirmLabel: string; cancelLabel?: string } {
   switch (action) {
     case 'cancel':
       return {
@@ -59,10 +59,11 @@ function describeAction(
       };
     case 'restartDetection':
       return {
-        title: "Haven't slept yet?",
+        title: 'Discard your sleep so far?',
         message:
-          "Starting over discards tonight's sleep so far. If you only woke for a while, keep sleeping: that counts as time awake.",
-        confirmLabel: 'Start over',
+          "If you only woke for a while, there's no need: moving already counts as time awake.",
+        confirmLabel: "I haven't slept yet",
+        cancelLabel: 'Keep my sleep',
       };
   }
 }

@@ -28,13 +28,16 @@ export function SessionControls(): ReactElement | null {
   return (
     <Screen
       header={
-        <Button
-          label="Cancel"
-          variant="text"
-          color="sessionSecondary"
-          onPress={() => setPendingAction('cancel')}
-          style={styles.cancel}
-        />
+        // During a snooze, "Cancel" would read as ending the snooze, yet discard the whole night.
+        session.state !== 'snoozed' && (
+          <Button
+            label="Cancel"
+            variant="text"
+            color="sessionSecondary"
+            onPress={() => setPendingAction('cancel')}
+            style={styles.cancel}
+          />
+        )
       }
       footer={
         <>
@@ -73,7 +76,7 @@ export function SessionControls(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cancel: { alignSelf: 'flex-start', marginVertical: -spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  action: { flexGrow: 1, minWidth: '45%' },
+  cancel: { alignSelf: 'flex-start', marginTop: -spacing.xs },
+  actions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -30,7 +30,7 @@ interface SessionDialProps {
 /** The dominant value, inside a ring that shows progress toward onset and then the time left. */
 export function SessionDial({ session, now, size }: SessionDialProps): ReactElement {
   const { formatTime } = useTimeFormat();
-  const { value, caption } = describeReadout(session, now, formatTime);
+  const { value, caption, isTicking } = describeReadout(session, now, formatTime);
   return (
     <View
       accessible
@@ -53,7 +53,7 @@ export function SessionDial({ session, now, size }: SessionDialProps): ReactElem
         </G>
       </Svg>
       <Numeral
-        isTabular
+        isTabular={isTicking}
         text={value}
         size={Math.round(size * (value.length > SHORT_VALUE_LENGTH ? 0.21 : 0.26))}
         color="sessionPrimary"

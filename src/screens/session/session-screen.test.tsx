@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { MOVING, STILL } from '../../../dev/fakes/motion-sources';
 import { parseInstant } from '../../../test/parse-instant';
 import { renderApp, type TestApp } from '../../../test/render-app';
 import { SECOND_MS } from '../../domain/time/units';
-import { FADE_DELAY_MS } from './fade-delay';
+import { FADE_DELAY_MS, SCREEN_READER_FADE_DELAY_MS } from './fade-delay';
 
 /** A 20 min nap from 13:00, with movement until 13:04. Resolves at 13:10, on the faded screen. */
 async function startNapAndFallAsleep() {
@@ -129,14 +129,14 @@ describe('"I\'m awake"', () => {
   test("keeps a long stretch of a night's sleep until confirmed", async () => {
     const app = await startNightAndSleep(30);
     await app.press("I'm awake");
-    await app.press('Keep sleeping');
+    await app.press('Keep my sleep');
     expect(getSession(app)?.state).toBe('asleep');
   });
 
   test("discards a long stretch of a night's sleep once confirmed", async () => {
     const app = await startNightAndSleep(30);
     await app.press("I'm awake");
-    await app.press('Start over');
+    await app.press("I haven't slept yet");
     expect(screen.getByRole('heading', { name: 'Settling' })).toBeOnTheScreen();
   });
 });
@@ -190,6 +190,14 @@ describe('fading', () => {
       fireEvent(screen.getByText('Settling'), 'startShouldSetResponderCapture'),
     );
     await app.advance(FADE_DELAY_MS - SECOND_MS);
+    expect(screen.getByRole('button', { name: 'End nap' })).toBeOnTheScreen();
+  });
+
+  test('waits longer after a screen reader has restored the controls', async () => {
+    const app = await startNapAndFallAsleep();
+    const eventName = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
+    await app.perform(() => fireEvent(screen.getByRole('button'), eventName));
+    await app.advance(SCREEN_READER_FADE_DELAY_MS - SECOND_MS);
     expect(screen.getByRole('button', { name: 'End nap' })).toBeOnTheScreen();
   });
 

@@ -21,10 +21,18 @@ export function SessionScreen(): ReactElement | null {
 }
 
 function FadingSession({ phase }: { phase: SessionPhase }): ReactElement {
-  const { isFaded, showControls } = useFade();
+  const { isFaded, showControls, showControlsToScreenReader } = useFade();
   useBackHandler(true, showControls);
 
-  if (isFaded) return <FadedView phase={phase} onPress={showControls} />;
+  if (isFaded) {
+    return (
+      <FadedView
+        phase={phase}
+        onPress={showControls}
+        onScreenReaderPress={showControlsToScreenReader}
+      />
+    );
+  }
   return (
     <View
       style={styles.screen}
