@@ -191,13 +191,27 @@ test('closing the form asks before discarding a picked time', async () => {
   expect(screen.getByText('This alarm has not been set yet.')).toBeOnTheScreen();
 });
 
-test('the time is hidden while the keyboard is open, to keep the label visible', async () => {
-  const app = await openMoreOptions();
+describe('with the keyboard open', () => {
+  const showKeyboard = () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} });
+  const queryTimeField = () =>
+    screen.queryByTestId('inline-picker') ?? screen.queryByRole('button', { name: /^Time/ });
 
-  await app.perform(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+  test('the time is hidden while the label has the focus', async () => {
+    const app = await openMoreOptions();
+    await app.perform(() => fireEvent(screen.getByLabelText('Label'), 'focus'));
 
-  expect(screen.queryByTestId('inline-picker')).toBeNull();
-  expect(screen.queryByRole('button', { name: /^Time/ })).toBeNull();
+    await app.perform(showKeyboard);
+
+    expect(queryTimeField()).toBeNull();
+  });
+
+  test('the time stays when the keyboard belongs to the time picker', async () => {
+    const app = await openMoreOptions();
+
+    await app.perform(showKeyboard);
+
+    expect(queryTimeField()).toBeOnTheScreen();
+  });
 });
 
 test('the 31st alarm is refused before the picker opens', async () => {

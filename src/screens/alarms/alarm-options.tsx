@@ -22,10 +22,15 @@ import { WeekdayPicker } from './weekday-picker';
 interface AlarmOptionsProps {
   draft: AlarmDraft;
   onChange: (draft: AlarmDraft) => void;
+  onLabelFocusChange: (isFocused: boolean) => void;
 }
 
 /** The fields behind "More": label, repeat days, date and sound. */
-export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactElement {
+export function AlarmOptions({
+  draft,
+  onChange,
+  onLabelFocusChange,
+}: AlarmOptionsProps): ReactElement {
   const now = useNow();
   const { soundId: defaultSoundId } = useSettings();
   const { openPicker, pickerSheet } = useDateTimePicker();
@@ -50,6 +55,8 @@ export function AlarmOptions({ draft, onChange }: AlarmOptionsProps): ReactEleme
         returnKeyType="done"
         value={label}
         onChangeText={(text) => onChange({ ...draft, label: text || null })}
+        onFocus={() => onLabelFocusChange(true)}
+        onBlur={() => onLabelFocusChange(false)}
         suffix={`${label.length} / ${MAX_ALARM_LABEL_LENGTH}`}
         error={getLabelError(draft)}
       />

@@ -18,7 +18,7 @@ import { formatDay } from '../../domain/time/format-time';
 import { REFUSAL_MESSAGES } from '../../hooks/use-alarm-commands';
 import { useNow } from '../../hooks/use-now';
 import { useSave } from '../../hooks/use-save';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { AlarmOptions } from './alarm-options';
 import { AlarmTimeField } from './alarm-time-field';
 import { SilentSwitchNote } from './silent-switch-note';
@@ -44,6 +44,7 @@ export function AlarmSheet({
   const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState(initialDraft);
   const [isExpanded, setIsExpanded] = useState(hasOptions(initialDraft));
+  const [isLabelFocused, setIsLabelFocused] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { save, isSaving } = useSave(onSave);
   const occurrenceAt = getNextOccurrence(draft, now);
@@ -54,7 +55,12 @@ export function AlarmSheet({
       {occurrenceAt === null ? (
         <FieldError message={REFUSAL_MESSAGES.pastDate} />
       ) : (
-        <Text variant="secondary" color="secondary" align="center">
+        <Text
+          variant="secondary"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatDay(occurrenceAt, now)}, in {formatTimeUntil(occurrenceAt, now)}
         </Text>
       )}
@@ -88,12 +94,12 @@ export function AlarmSheet({
         footer={footer}
         onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
       >
-        {/* Above the keyboard there is room for either the time or the label. */}
-        {!isKeyboardVisible && (
+        {/* Above the keyboard there is room for one field. The time picker can open a keypad too. */}
+        {!(isKeyboardVisible && isLabelFocused) && (
           <AlarmTimeField time={draft} onChange={(time) => setDraft({ ...draft, ...time })} />
         )}
         {isExpanded ? (
-          <AlarmOptions draft={draft} onChange={setDraft} />
+          <AlarmOptions draft={draft} onChange={setDraft} onLabelFocusChange={setIsLabelFocused} />
         ) : (
           <Card isList>
             <ListRow
