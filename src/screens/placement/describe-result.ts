@@ -7,7 +7,7 @@ export const NO_SENSOR_OUTCOME: Outcome = {
   color: 'nap',
   title: 'No motion sensor',
   message:
-    'This phone can’t feel you move, so there’s nothing to test. Naps run as a plain timer from Start, and every alarm still rings.',
+    "This phone can't feel you move, so there's nothing to test. Naps run as a plain timer from Start, and every alarm still rings.",
 };
 
 const FELT_MESSAGES: Record<Sensitivity, string> = {
@@ -20,22 +20,21 @@ const FAILURE_OUTCOMES: Record<Exclude<PlacementResult['outcome'], 'felt'>, Outc
   notFelt: {
     icon: 'timer',
     color: 'nap',
-    title: 'Your phone didn’t feel that',
-    message:
-      'Move it closer, onto the mattress itself, and test again. If that doesn’t help, switch on “Plain timer” when you nap here.',
+    title: "Your phone didn't feel that",
+    message: `Move it closer, onto the mattress itself, and test again. If that doesn't help, switch on "Plain timer" when you nap here.`,
   },
   unsteady: {
     icon: 'activity',
     color: 'nap',
     title: 'Too much movement to tell',
     message:
-      'The phone moved while you were meant to lie still. Keep it off your body and test again. On a train or a plane, use “Plain timer”.',
+      'The phone moved while you were meant to lie still. Keep it off your body and test again. On a train or a plane, use "Plain timer".',
   },
   noSamples: {
     icon: 'circle-alert',
     color: 'nap',
-    title: 'The sensor didn’t respond',
-    message: 'Test again with the screen on. If it keeps happening, use “Plain timer” for naps.',
+    title: "The sensor didn't respond",
+    message: 'Test again with the screen on. If it keeps happening, use "Plain timer" for naps.',
   },
   interrupted: {
     icon: 'circle-alert',

@@ -17,7 +17,7 @@ import { colors, spacing } from '../../theme';
 
 const VIEW_BOX_SIZE = 260;
 const CIRCLE = { center: VIEW_BOX_SIZE / 2, radius: 126 };
-const RING_HEIGHT_SHARE = 0.32;
+const RING_HEIGHT_RATIO = 0.32;
 const SEGMENT_TURNS = 1 / PLACEMENT_PHASE_NAMES.length;
 const SEGMENT_GAP_TURNS = 0.02;
 
@@ -32,7 +32,7 @@ export function PlacementCountdown({ phase }: { phase: PlacementPhase }): ReactE
   const { name, startedAt, endedAt } = phase;
   const { title, instruction } = PHASE_TEXTS[name];
   const now = Math.max(startedAt, useNow(SECOND_MS, startedAt));
-  const size = useWindowDimensions().height * RING_HEIGHT_SHARE;
+  const size = useWindowDimensions().height * RING_HEIGHT_RATIO;
   useAnnouncement(`${title}. ${instruction}`);
 
   const remainingSec = Math.ceil((endedAt - now) / SECOND_MS);

@@ -9,19 +9,19 @@ import { PLACEMENT_TEST_MS } from '../../domain/placement/placement-schedule';
 import { SECOND_MS } from '../../domain/time/units';
 import { spacing } from '../../theme';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.23;
+const ILLUSTRATION_HEIGHT_RATIO = 0.23;
 
 export function PlacementIntro(): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <>
       <View style={styles.hero}>
-        <BedIllustration height={height * ILLUSTRATION_HEIGHT_SHARE} />
+        <BedIllustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
         <Text role="heading" variant="subtitle" align="center">
           Can your phone feel you move?
         </Text>
         <Text color="secondary" align="center" style={styles.message}>
-          It takes {PLACEMENT_TEST_MS / SECOND_MS} seconds, and you don’t need to look at the
+          It takes {PLACEMENT_TEST_MS / SECOND_MS} seconds, and you don&apos;t need to look at the
           screen.
         </Text>
       </View>
@@ -36,7 +36,7 @@ export function PlacementIntro(): ReactElement {
           title="After the first buzz, turn over"
           subtitle="Then turn back, without touching the phone"
         />
-        <ListRow icon="check" title="At the second buzz, you’re done" />
+        <ListRow icon="check" title="At the second buzz, you're done" />
       </Card>
     </>
   );

@@ -35,7 +35,7 @@ test('a clear turn confirms the current sensitivity', async () => {
   await runTest(app, { turnSource: MOVING });
 
   expect(screen.getByRole('heading', { name: 'Your phone felt that' })).toBeOnTheScreen();
-  expect(screen.getByText('That’s your setting')).toBeOnTheScreen();
+  expect(screen.getByText("That's your setting")).toBeOnTheScreen();
 });
 
 test('one tap applies the suggested sensitivity', async () => {
@@ -64,7 +64,7 @@ test('a turn that is not felt suggests the plain timer', async () => {
 
   await runTest(app, { turnSource: STILL });
 
-  expect(screen.getByRole('heading', { name: 'Your phone didn’t feel that' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: "Your phone didn't feel that" })).toBeOnTheScreen();
   expect(screen.getByText(/Plain timer/)).toBeOnTheScreen();
 });
 

@@ -25,7 +25,7 @@ export function ResultView({ result }: { result: PlacementResult }): ReactElemen
             title={`Suggested sensitivity: ${SENSITIVITY_LABELS[result.sensitivity]}`}
             subtitle={
               result.sensitivity === sensitivity
-                ? 'That’s your setting'
+                ? "That's your setting"
                 : `Your setting is ${SENSITIVITY_LABELS[sensitivity]}`
             }
           />
