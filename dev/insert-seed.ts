@@ -6,6 +6,7 @@ import { saveSession } from '../src/database/session-repository';
 import { replaceSessionTags } from '../src/database/session-tag-repository';
 import { findTag, insertTag } from '../src/database/tag-repository';
 import type { AlarmDraft } from '../src/domain/alarms/alarm';
+import { createAlarmDraft } from '../src/domain/alarms/alarm-draft';
 import { armAlarm, disarmAlarm } from '../src/domain/alarms/alarm-schedule';
 import type { Epoch } from '../src/domain/detection/epoch';
 import type { CompletedSession } from '../src/domain/sessions/session';
@@ -51,8 +52,7 @@ export async function insertSeed(transaction: Database, seed: Seed, now: Instant
   }
 
   async function insertAlarm({ isEnabled = true, ...draft }: SeedAlarm, id: string): Promise<void> {
-    const defaults = { id, date: null, repeatDays: [], label: null, soundId: null };
-    const alarm = armAlarm({ ...defaults, ...draft }, now);
+    const alarm = armAlarm({ ...createAlarmDraft(draft), ...draft, id }, now);
     await saveAlarm(transaction, isEnabled ? alarm : disarmAlarm(alarm));
   }
 

@@ -1,12 +1,10 @@
-import { sql } from 'kysely';
-
-import { saveEpochs } from '../../src/database/epoch-repository';
-import type { Database, Schema } from '../../src/database/schema';
-import { convertSessionToRow } from '../../src/database/session-repository';
+import type { Database } from '../../src/database/schema';
+import { insertTag } from '../../src/database/tag-repository';
+import { insertSessions } from '../../src/database/transfer-queries';
+import { encodeEpochs } from '../../src/domain/backup/epoch-runs';
 import type { Epoch } from '../../src/domain/detection/epoch';
 import { completeSession } from '../../src/domain/sessions/complete-session';
 import { type CompletedSession, createSession } from '../../src/domain/sessions/session';
-import { getTagKey } from '../../src/domain/tags/tag';
 import { getUtcOffsetMin } from '../../src/domain/time/local-time';
 import { DAY_MS, type Instant, MINUTE_MS } from '../../src/domain/time/units';
 import { generateEpochs } from './generate-epochs';
@@ -31,7 +29,7 @@ export interface SampleDataOptions {
 
 /**
  * Fills `database`, which must be migrated and hold no sessions or tags, with a generated history.
- * Equal options give equal rows. Call it inside a transaction.
+ * Equal options give equal rows.
  */
 export async function insertSampleData(
   database: Database,
@@ -42,31 +40,19 @@ export async function insertSampleData(
   const plans = planSessions(random, tags, { endAt, dayCount, isDaySleeper });
   const firstMeasuredIndex = plans.length - 2 * epochDayCount;
 
-  const tagRows = tags.map(({ name }, index) => ({
-    id: formatId('tag', index),
-    name,
-    nameKey: getTagKey(name),
-    createdAt: endAt - (dayCount + 2) * DAY_MS + index,
-  }));
-  const sessionTagRows = plans.flatMap((plan, index) =>
-    plan.tags.map((tag) => ({
-      sessionId: formatId('session', index),
-      tagId: formatId('tag', tags.indexOf(tag)),
-    })),
-  );
-
-  // Epochs are inserted as they are generated, before their session's row, to bound memory.
-  await sql`pragma defer_foreign_keys = on`.execute(database);
-  const sessions: CompletedSession[] = [];
-  for (const [index, plan] of plans.entries()) {
-    const id = formatId('session', index);
-    const epochs = index >= firstMeasuredIndex ? generateEpochs(random, plan) : null;
-    if (epochs) await saveEpochs(database, id, epochs);
-    sessions.push(completePlan(id, plan, epochs));
+  for (const [index, { name }] of tags.entries()) {
+    const createdAt = endAt - (dayCount + 2) * DAY_MS + index;
+    await insertTag(database, { id: formatId('tag', index), name, createdAt });
   }
-  await insertRows(database, 'session', sessions.map(convertSessionToRow));
-  await insertRows(database, 'tag', tagRows);
-  await insertRows(database, 'sessionTag', sessionTagRows);
+  const sessions = plans.map((plan, index) => {
+    const epochs = index >= firstMeasuredIndex ? generateEpochs(random, plan) : null;
+    return {
+      ...completePlan(formatId('session', index), plan, epochs),
+      tagIds: plan.tags.map((tag) => formatId('tag', tags.indexOf(tag))),
+      epochRuns: encodeEpochs(epochs ?? []),
+    };
+  });
+  await insertSessions(database, sessions);
 }
 
 function completePlan(id: string, plan: SessionPlan, epochs: Epoch[] | null): CompletedSession {
@@ -89,17 +75,4 @@ function estimateAsleepMin({ fields, endedAt, restlessness }: SessionPlan): numb
 /** Ids sort in insertion order, which keeps index updates sequential. */
 function formatId(prefix: string, index: number): string {
   return prefix + String(index).padStart(5, '0');
-}
-
-async function insertRows<Table extends keyof Schema>(
-  database: Database,
-  table: Table,
-  rows: readonly Schema[Table][],
-): Promise<void> {
-  if (rows[0] === undefined) return;
-  const columns = Object.keys(rows[0]);
-  await sql`
-    insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.ref(column)))})
-    select ${sql.join(columns.map((column) => sql`value ->> ${sql.lit(column)}`))}
-    from json_each(${JSON.stringify(rows)})`.execute(database);
 }

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { NightWakeTime } from '../domain/insights/circadian-hint';
 import type { InsightSession } from '../domain/insights/insight-session';
@@ -6,6 +6,7 @@ import type { DurationNap } from '../domain/insights/nap-durations';
 import { MOODS } from '../domain/sessions/session';
 import type { Instant } from '../domain/time/units';
 import type { Database, Schema } from './schema';
+import { TAG_IDS } from './session-tag-repository';
 
 type SessionQuery = SelectQueryBuilder<Schema, 'session', object>;
 
@@ -23,20 +24,11 @@ export async function listInsightSessions(database: Database): Promise<InsightSe
   const rows = await selectCountedSessions(database)
     .select(DURATION_COLUMNS)
     .select(['type', 'utcOffsetMin', 'endedAt', 'latencyMin', 'asleepMin', 'efficiency'])
-    .select(
-      sql<string>`(select json_group_array(tagId) from sessionTag where sessionId = session.id)`.as(
-        'tagIds',
-      ),
-    )
+    .select(TAG_IDS.as('tagIds'))
     .orderBy('endedAt')
     .$narrowType<{ wokeAt: Instant; endedAt: Instant }>()
     .execute();
   return rows.map((row) => ({ ...row, tagIds: JSON.parse(row.tagIds) as string[] }));
-}
-
-export async function getTagNamesById(database: Database): Promise<Record<string, string>> {
-  const tags = await database.selectFrom('tag').select(['id', 'name']).execute();
-  return Object.fromEntries(tags.map(({ id, name }) => [id, name]));
 }
 
 export function listRatedNaps(database: Database): Promise<DurationNap[]> {

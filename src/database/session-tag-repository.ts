@@ -1,5 +1,23 @@
+import { sql } from 'kysely';
+
+import type { TaggedSession } from '../domain/sessions/session';
 import type { Tag } from '../domain/tags/tag';
 import type { Database } from './schema';
+
+/** A JSON array of the tag ids of the enclosing query's session. */
+export const TAG_IDS = sql<string>`(
+  select json_group_array(tagId) from sessionTag where sessionId = session.id)`;
+
+/** Binds one JSON array, because the links can outnumber the parameters that SQLite allows. */
+export async function insertTagLinks(
+  database: Database,
+  sessions: readonly Pick<TaggedSession, 'id' | 'tagIds'>[],
+): Promise<void> {
+  const links = sessions.flatMap(({ id, tagIds }) => tagIds.map((tagId) => [id, tagId]));
+  await sql`
+    insert into sessionTag (sessionId, tagId)
+    select value ->> 0, value ->> 1 from json_each(${JSON.stringify(links)})`.execute(database);
+}
 
 /** Makes `tagIds` the session's tags. Ignores the id of a tag that has been deleted. */
 export async function replaceSessionTags(

@@ -1,6 +1,20 @@
 import { getTagKey, type Tag, type TagWithUsage } from '../domain/tags/tag';
 import type { Database } from './schema';
 
+/** Ordered by name. */
+export function listTags(database: Database): Promise<Tag[]> {
+  return database
+    .selectFrom('tag')
+    .select(['id', 'name', 'createdAt'])
+    .orderBy('nameKey')
+    .execute();
+}
+
+export async function getTagNamesById(database: Database): Promise<Record<string, string>> {
+  const tags = await listTags(database);
+  return Object.fromEntries(tags.map(({ id, name }) => [id, name]));
+}
+
 /** Most used first, then by name. */
 export function listTagsWithUsage(database: Database): Promise<TagWithUsage[]> {
   return database

@@ -1,7 +1,6 @@
 import { listAlarms } from '../database/alarm-repository';
-import { listTaggedSessions, listTags } from '../database/backup-queries';
-import { listEpochs } from '../database/epoch-repository';
 import { readProperties } from '../database/property-repository';
+import { getTagNamesById, listTags } from '../database/tag-repository';
 import { BACKUP_CLOSING, formatBackupHeader, formatBackupSession } from '../domain/backup/backup';
 import { encodeEpochs } from '../domain/backup/epoch-runs';
 import { formatSessionCsvRow, SESSIONS_CSV_HEADER } from '../domain/import/sessions-csv';
@@ -10,6 +9,7 @@ import { getLocalDate } from '../domain/time/local-time';
 import type { Clock } from '../ports/clock';
 import type { ExportFile, Files } from '../ports/files';
 import { createProgressReporter, type ProgressListener } from './progress';
+import { listLatestEpochs, listLatestSessions } from './read-latest';
 import type { Storage } from './storage';
 
 /** Text is appended to the file once this many characters are buffered. */
@@ -49,8 +49,8 @@ export function createExportService({ storage, clock, files }: Dependencies): Ex
   return {
     async exportBackup(onProgress) {
       const exportedAt = clock.getNow();
-      const { sessions, ...records } = await storage.read(async (database) => ({
-        sessions: await listTaggedSessions(database),
+      const sessions = await listLatestSessions(storage);
+      const records = await storage.read(async (database) => ({
         settings: { ...DEFAULT_SETTINGS, ...(await readProperties(database, 'setting')) },
         tags: await listTags(database),
         alarms: (await listAlarms(database)).map(({ nextOccurrenceAt, ...alarm }) => alarm),
@@ -62,7 +62,7 @@ export function createExportService({ storage, clock, files }: Dependencies): Ex
         file,
         sessions,
         async (session) => {
-          const epochs = await storage.read((database) => listEpochs(database, session.id));
+          const epochs = await listLatestEpochs(storage, session.id);
           const isLast = session === sessions.at(-1);
           return formatBackupSession({ ...session, epochRuns: encodeEpochs(epochs) }, isLast);
         },
@@ -73,8 +73,8 @@ export function createExportService({ storage, clock, files }: Dependencies): Ex
     },
 
     async exportSessionsCsv(onProgress) {
-      const sessions = await storage.read(listTaggedSessions);
-      const tags = await storage.read(listTags);
+      const sessions = await listLatestSessions(storage);
+      const tagNamesById = await storage.read(getTagNamesById);
       const name = `nap-timer-sessions-${getLocalDate(clock.getNow())}.csv`;
       const file = await files.createExport(name, 'text/csv');
       await file.append(SESSIONS_CSV_HEADER);
@@ -82,11 +82,8 @@ export function createExportService({ storage, clock, files }: Dependencies): Ex
         file,
         sessions,
         (session) => {
-          const sessionTags = tags.filter(({ id }) => session.tagIds.includes(id));
-          return formatSessionCsvRow(
-            session,
-            sessionTags.map(({ name }) => name),
-          );
+          const tagNames = session.tagIds.flatMap((id) => tagNamesById[id] ?? []);
+          return formatSessionCsvRow(session, tagNames.sort());
         },
         onProgress,
       );

@@ -26,8 +26,8 @@ import {
 import { averageValues } from '../domain/insights/statistics';
 import { type CompletedSession, isCompleted, type SessionType } from '../domain/sessions/session';
 import type { Clock } from '../ports/clock';
+import { listLatestEpochs } from './read-latest';
 import type { Storage } from './storage';
-import { mergeByKey } from './unsaved-changes';
 
 const PAGE_SIZE = 30;
 
@@ -49,9 +49,7 @@ interface Dependencies {
 
 export function createHistoryService({ storage, clock }: Dependencies): HistoryService {
   async function readDetail(database: Database, id: string): Promise<SessionDetail | null> {
-    const unsavedSession = storage.getUnsavedSession(id);
-    const unsavedEpochs = unsavedSession ? storage.getUnsavedChanges()?.epochs : [];
-    const session = unsavedSession ?? (await findSession(database, id));
+    const session = storage.getUnsavedSession(id) ?? (await findSession(database, id));
     if (!isCompleted(session)) return null;
     const latenciesMin = await listPrecedingLatenciesMin(
       database,
@@ -61,7 +59,7 @@ export function createHistoryService({ storage, clock }: Dependencies): HistoryS
     return {
       session,
       tags: await listSessionTags(database, id),
-      epochs: mergeByKey(await listEpochs(database, id), unsavedEpochs, (epoch) => epoch.startedAt),
+      epochs: await listLatestEpochs(storage, id),
       usualLatencyMin: averageValues(latenciesMin).mean,
     };
   }

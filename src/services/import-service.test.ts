@@ -87,6 +87,16 @@ test('a restore that fails at its last statement changes nothing', async () => {
   expect(readAllRows(phone)).toEqual(rowsBefore);
 });
 
+test('an import stores more tag links than one statement can bind', async () => {
+  const tagNames = Array.from({ length: 400 }, (_, index) => `tag ${index}`).join(':');
+  const rows = Array.from({ length: 50 }, (_, index) => {
+    const year = 1975 + index;
+    return `${year}-01-04 13:00;${year}-01-04 14:00;${tagNames}`;
+  });
+  await importText(services, ['Start;End;Notes', ...rows].join('\n'));
+  expect(readAllRows(phone).sessionTag).toHaveLength(20_000);
+});
+
 test('a restore succeeds when only its first attempt fails', async () => {
   phone.sqlite.failingWriteCount = 1;
   await importText(services, VERSION_1_BACKUP);

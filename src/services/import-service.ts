@@ -1,8 +1,8 @@
 import { saveAlarm } from '../database/alarm-repository';
-import { insertSessions, readStoredData } from '../database/backup-queries';
 import { saveProperties } from '../database/property-repository';
 import type { Database } from '../database/schema';
 import { insertTag } from '../database/tag-repository';
+import { insertSessions, readStoredData } from '../database/transfer-queries';
 import { FILE_FORM_REMEDY, ImportError } from '../domain/import/import-error';
 import { type ImportContent, parseImport } from '../domain/import/parse-import';
 import { type ImportReport, type MergePlan, planMerge } from '../domain/import/plan-merge';
@@ -14,7 +14,6 @@ import type { Storage } from './storage';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_FILE_MB = 100;
-const SESSIONS_PER_INSERT = 50;
 
 export interface ImportService {
   /** Resolves to null when the user cancels. */
@@ -89,10 +88,5 @@ async function savePlan(
   await saveProperties(transaction, 'setting', plan.addedSettings);
   for (const tag of plan.addedTags) await insertTag(transaction, tag);
   for (const alarm of plan.addedAlarms) await saveAlarm(transaction, alarm);
-
-  const sessions = plan.sessions.added;
-  for (let index = 0; index < sessions.length; index += SESSIONS_PER_INSERT) {
-    onProgress?.(index / sessions.length);
-    await insertSessions(transaction, sessions.slice(index, index + SESSIONS_PER_INSERT));
-  }
+  await insertSessions(transaction, plan.sessions.added, onProgress);
 }

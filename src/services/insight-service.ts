@@ -1,10 +1,10 @@
 import {
   countRatedNaps,
-  getTagNamesById,
   listInsightSessions,
   listRatedNaps,
   listRecentWakeTimes,
 } from '../database/insight-queries';
+import { getTagNamesById } from '../database/tag-repository';
 import {
   type CircadianHint,
   getCircadianHint,

@@ -17,7 +17,9 @@ import { type Tag, tagNameSchema } from '../tags/tag';
 import type { BackupAlarm, BackupHeader, BackupSession } from './backup';
 import { type EpochRun, isEpochRunArray } from './epoch-runs';
 
-const MAX_INSTANT = Date.UTC(9999, 0);
+// A date picker offers years before 1970, so a stored instant can be negative.
+const MIN_INSTANT = Date.parse('0001-01-01');
+const MAX_INSTANT = Date.parse('9999-01-01');
 const MAX_UTC_OFFSET_MIN = 18 * 60;
 const MAX_DEADLINE_MIN = 12 * 60;
 
@@ -25,7 +27,7 @@ const id = string()
   .required()
   .matches(/^[\w-]{1,64}$/);
 const flag = boolean().required();
-const instant = number().required().min(0).max(MAX_INSTANT);
+const instant = number().required().min(MIN_INSTANT).max(MAX_INSTANT);
 const optionalInstant = instant.nullable();
 const optionalAmount = number().defined().nullable().min(0).max(Number.MAX_SAFE_INTEGER);
 const sensitivity = string().required().oneOf(SENSITIVITIES);

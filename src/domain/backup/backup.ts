@@ -1,5 +1,5 @@
 import type { Alarm } from '../alarms/alarm';
-import type { CompletedSession } from '../sessions/session';
+import type { TaggedSession } from '../sessions/session';
 import type { Settings } from '../settings/settings';
 import type { Tag } from '../tags/tag';
 import type { Instant } from '../time/units';
@@ -10,8 +10,7 @@ export const BACKUP_FORMAT = 'nap-timer-alarm-backup';
 /** Increase it for any change that an older app would misread. Every older version must restore. */
 export const BACKUP_VERSION = 1;
 
-export interface BackupSession extends CompletedSession {
-  tagIds: string[];
+export interface BackupSession extends TaggedSession {
   epochRuns: EpochRun[];
 }
 

@@ -73,4 +73,13 @@ describe('getNextNapWindow', () => {
       endAt: Date.parse(endTime),
     });
   });
+
+  test('the window keeps its time on a day whose midnight daylight saving skips', () => {
+    setTimeZone('America/Santiago');
+    const hint = { basis: 'default', startMinuteOfDay: 13 * 60 };
+
+    const { startAt } = getNextNapWindow(hint, Date.parse('2027-09-05T10:00'));
+
+    expect(startAt).toBe(Date.parse('2027-09-05T13:00'));
+  });
 });

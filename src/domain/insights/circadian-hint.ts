@@ -1,10 +1,13 @@
-import { addDays } from 'date-fns/addDays';
-import { setMinutes } from 'date-fns/setMinutes';
-import { startOfDay } from 'date-fns/startOfDay';
-
+import { getNextTimeOfDay } from '../alarms/next-occurrence';
+import { getDayNumber } from '../time/session-zone';
 import { HOUR_MS, type Instant } from '../time/units';
 import type { InsightSession } from './insight-session';
-import { findTypicalMinuteOfDay, getMinuteOfDay, roundMinuteOfDay } from './minute-of-day';
+import {
+  convertToTimeOfDay,
+  findTypicalMinuteOfDay,
+  getMinuteOfDay,
+  roundMinuteOfDay,
+} from './minute-of-day';
 
 /** The hint is shown while there are fewer rated naps than this. */
 export const HINT_RATED_NAP_LIMIT = 5;
@@ -47,12 +50,9 @@ export function getCircadianHint(
 
 /** The first daily occurrence of the hint's window that ends after `now`, in the local zone. */
 export function getNextNapWindow({ startMinuteOfDay }: CircadianHint, now: Instant): NapWindow {
-  // Yesterday's window can extend past midnight.
-  for (let dayOffset = -1; ; dayOffset++) {
-    const startAt = setMinutes(startOfDay(addDays(now, dayOffset)), startMinuteOfDay).getTime();
-    const endAt = startAt + WINDOW_MS;
-    if (endAt <= now) continue;
-    if (startAt <= now) return { timing: 'now', startAt, endAt };
-    return { timing: dayOffset === 0 ? 'today' : 'tomorrow', startAt, endAt };
-  }
+  const startAt = getNextTimeOfDay(convertToTimeOfDay(startMinuteOfDay), now - WINDOW_MS);
+  const endAt = startAt + WINDOW_MS;
+  if (startAt <= now) return { timing: 'now', startAt, endAt };
+  const isToday = getDayNumber(startAt, 'device') === getDayNumber(now, 'device');
+  return { timing: isToday ? 'today' : 'tomorrow', startAt, endAt };
 }

@@ -1,8 +1,8 @@
-import type { CompletedSession } from '../sessions/session';
+import type { TaggedSession } from '../sessions/session';
 
 /** The fields of a completed session that the statistics read. */
-export interface InsightSession extends Pick<
-  CompletedSession,
+export type InsightSession = Pick<
+  TaggedSession,
   | 'type'
   | 'source'
   | 'utcOffsetMin'
@@ -15,8 +15,7 @@ export interface InsightSession extends Pick<
   | 'asleepMin'
   | 'efficiency'
   | 'mood'
-> {
-  tagIds: string[];
-}
+  | 'tagIds'
+>;
 
 export type Metric = 'latencyMin' | 'asleepMin' | 'efficiency' | 'mood';

@@ -65,10 +65,9 @@ function computeTypeInsights(sessions: readonly InsightSession[], now: Instant):
 }
 
 function findTopTagPairs(sessions: readonly InsightSession[]): TopTagPairs {
-  const { frequentPairs, infrequentPairs } = rankTagPairs(sessions.map(({ tagIds }) => tagIds));
+  const tagIdsBySession = sessions.map(({ tagIds }) => tagIds);
   return {
-    frequentPairs: frequentPairs.slice(0, MAX_TAG_PAIR_COUNT),
-    infrequentPairs: infrequentPairs.slice(0, MAX_TAG_PAIR_COUNT),
+    ...rankTagPairs(tagIdsBySession, MAX_TAG_PAIR_COUNT),
     isEarlyPattern: sessions.length < MIN_ESTABLISHED_SESSION_COUNT,
   };
 }

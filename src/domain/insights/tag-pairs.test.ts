@@ -84,6 +84,24 @@ test('no sessions give no pairs', () => {
   expect(rankTagPairs([])).toEqual({ frequentPairs: [], infrequentPairs: [] });
 });
 
+test('a maximum count gives the start of the full ranking', () => {
+  const sessionsArbitrary = fc.array(fc.subarray([...'abcdefghij'], { maxLength: 3 }), {
+    minLength: 20,
+    maxLength: 40,
+  });
+
+  fc.assert(
+    fc.property(sessionsArbitrary, (sessions) => {
+      const { frequentPairs, infrequentPairs } = rankTagPairs(sessions);
+      expect(rankTagPairs(sessions, 2)).toEqual({
+        frequentPairs: frequentPairs.slice(0, 2),
+        infrequentPairs: infrequentPairs.slice(0, 2),
+      });
+    }),
+    { seed: 1 },
+  );
+});
+
 test('the ranking does not depend on the order of sessions or of their tags', () => {
   const sessionsArbitrary = fc.array(fc.shuffledSubarray([...'abcde']), { maxLength: 30 });
 

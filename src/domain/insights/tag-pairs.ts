@@ -1,4 +1,4 @@
-import { MIN_SESSION_COUNT } from './statistics';
+import { groupByKeys, MIN_SESSION_COUNT } from './statistics';
 
 // Lift thresholds in tenths, so that the comparisons use integers and the boundaries are exact.
 const FREQUENT_LIFT_TENTHS = 12;
@@ -22,77 +22,107 @@ export interface RankedTagPairs {
 
 interface TagUsage {
   tagId: string;
-  sessionCount: number;
-  /** Keyed by the other tag's id; holds only ids greater than `tagId`. */
-  cooccurrenceCounts: Map<string, number>;
+  sessionIndexes: number[];
 }
 
-interface Candidate {
-  pair: TagPair;
+interface Candidate extends TagPair {
   /** Proportional to the co-occurrence count that independent tags would have. */
   countProduct: number;
 }
 
-/** `tagIdsBySession` has one entry for every session, including those without tags. */
-export function rankTagPairs(tagIdsBySession: readonly (readonly string[])[]): RankedTagPairs {
-  const usages = countTagUsages(tagIdsBySession);
-  const frequentCandidates: Candidate[] = [];
-  const infrequentCandidates: Candidate[] = [];
-
-  for (const [index, first] of usages.entries()) {
-    for (const second of usages.slice(index + 1)) {
-      const cooccurrenceCount = first.cooccurrenceCounts.get(second.tagId) ?? 0;
-      const liftNumerator = cooccurrenceCount * tagIdsBySession.length;
-      const countProduct = first.sessionCount * second.sessionCount;
-      const pair: TagPair = {
-        tagIds: [first.tagId, second.tagId],
-        lift: liftNumerator / countProduct,
-        cooccurrenceCount,
-      };
-      const isFrequent =
-        10 * liftNumerator > FREQUENT_LIFT_TENTHS * countProduct &&
-        cooccurrenceCount >= MIN_FREQUENT_COOCCURRENCE_COUNT;
-      const isInfrequent =
-        10 * liftNumerator < INFREQUENT_LIFT_TENTHS * countProduct &&
-        Math.min(first.sessionCount, second.sessionCount) >= MIN_SESSION_COUNT;
-      if (isFrequent) frequentCandidates.push({ pair, countProduct });
-      if (isInfrequent) infrequentCandidates.push({ pair, countProduct });
-    }
-  }
-  return {
-    frequentPairs: sortCandidates(frequentCandidates, 'descending'),
-    infrequentPairs: sortCandidates(infrequentCandidates, 'ascending'),
-  };
-}
-
-/** In ascending order of id. */
-function countTagUsages(tagIdsBySession: readonly (readonly string[])[]): TagUsage[] {
-  const usages = new Map<string, TagUsage>();
-  for (const sessionTagIds of tagIdsBySession) {
-    const tagIds = [...new Set(sessionTagIds)];
-    for (const tagId of tagIds) {
-      const usage = usages.get(tagId) ?? { tagId, sessionCount: 0, cooccurrenceCounts: new Map() };
-      usages.set(tagId, usage);
-      usage.sessionCount++;
-      const counts = usage.cooccurrenceCounts;
-      for (const otherId of tagIds) {
-        if (otherId > tagId) counts.set(otherId, (counts.get(otherId) ?? 0) + 1);
-      }
-    }
-  }
-  return [...usages.values()].sort((first, second) => (first.tagId < second.tagId ? -1 : 1));
+interface Ranking {
+  add(candidate: Candidate): void;
+  listPairs(): TagPair[];
 }
 
 /**
- * At equal lift, the larger `countProduct` ranks first. It implies the larger co-occurrence count,
- * and also orders the pairs that never co-occur.
+ * `tagIdsBySession` has one entry for every session, including those without tags. Each list has at
+ * most `maxCount` pairs.
  */
-function sortCandidates(candidates: Candidate[], liftOrder: 'ascending' | 'descending'): TagPair[] {
+export function rankTagPairs(
+  tagIdsBySession: readonly (readonly string[])[],
+  maxCount = Infinity,
+): RankedTagPairs {
+  const frequentRanking = createRanking('descending', maxCount);
+  const infrequentRanking = createRanking('ascending', maxCount);
+
+  visitTagPairs(tagIdsBySession, (first, second, cooccurrenceCount) => {
+    const liftNumerator = cooccurrenceCount * tagIdsBySession.length;
+    const countProduct = first.sessionIndexes.length * second.sessionIndexes.length;
+    const candidate: Candidate = {
+      tagIds: [first.tagId, second.tagId],
+      lift: liftNumerator / countProduct,
+      cooccurrenceCount,
+      countProduct,
+    };
+    const isFrequent =
+      10 * liftNumerator > FREQUENT_LIFT_TENTHS * countProduct &&
+      cooccurrenceCount >= MIN_FREQUENT_COOCCURRENCE_COUNT;
+    const isInfrequent =
+      10 * liftNumerator < INFREQUENT_LIFT_TENTHS * countProduct &&
+      Math.min(first.sessionIndexes.length, second.sessionIndexes.length) >= MIN_SESSION_COUNT;
+    if (isFrequent) frequentRanking.add(candidate);
+    if (isInfrequent) infrequentRanking.add(candidate);
+  });
+  return {
+    frequentPairs: frequentRanking.listPairs(),
+    infrequentPairs: infrequentRanking.listPairs(),
+  };
+}
+
+/** Calls `visit` once for each pair of tags. `first` has the smaller id. */
+function visitTagPairs(
+  tagIdsBySession: readonly (readonly string[])[],
+  visit: (first: TagUsage, second: TagUsage, cooccurrenceCount: number) => void,
+): void {
+  const visitedUsages: TagUsage[] = [];
+  /** For each session, the indexes in `visitedUsages` of its tags. */
+  const tagIndexesBySession = tagIdsBySession.map((): number[] => []);
+
+  for (const usage of listTagUsages(tagIdsBySession)) {
+    const cooccurrenceCounts = new Uint32Array(visitedUsages.length);
+    for (const sessionIndex of usage.sessionIndexes) {
+      const tagIndexes = tagIndexesBySession[sessionIndex]!;
+      for (const tagIndex of tagIndexes) cooccurrenceCounts[tagIndex]! += 1;
+      tagIndexes.push(visitedUsages.length);
+    }
+    visitedUsages.forEach((earlier, index) => visit(earlier, usage, cooccurrenceCounts[index]!));
+    visitedUsages.push(usage);
+  }
+}
+
+/** In ascending order of id. Leaves out a tag on a single session, which neither list can hold. */
+function listTagUsages(tagIdsBySession: readonly (readonly string[])[]): TagUsage[] {
+  const groups = groupByKeys([...tagIdsBySession.keys()], (index) => tagIdsBySession[index]!);
+  return [...groups]
+    .map(([tagId, indexes]) => ({ tagId, sessionIndexes: [...new Set(indexes)] }))
+    .filter(({ sessionIndexes }) => sessionIndexes.length >= MIN_FREQUENT_COOCCURRENCE_COUNT)
+    .sort((first, second) => (first.tagId < second.tagId ? -1 : 1));
+}
+
+/** Holds at most twice `maxCount` candidates, since their number is quadratic in the tag count. */
+function createRanking(liftOrder: 'ascending' | 'descending', maxCount: number): Ranking {
   const sign = liftOrder === 'ascending' ? 1 : -1;
-  return candidates
-    .sort(
-      (first, second) =>
-        sign * (first.pair.lift - second.pair.lift) || second.countProduct - first.countProduct,
-    )
-    .map(({ pair }) => pair);
+  let candidates: Candidate[] = [];
+  let cutoff: Candidate | undefined;
+
+  // At equal lift, the larger `countProduct` ranks first. It implies the larger co-occurrence
+  // count, and also orders the pairs that never co-occur.
+  function compareCandidates(first: Candidate, second: Candidate): number {
+    return sign * (first.lift - second.lift) || second.countProduct - first.countProduct;
+  }
+
+  function selectBest(): Candidate[] {
+    return candidates.sort(compareCandidates).slice(0, maxCount);
+  }
+
+  return {
+    add(candidate) {
+      if (cutoff && compareCandidates(candidate, cutoff) >= 0) return;
+      if (candidates.push(candidate) < 2 * maxCount) return;
+      candidates = selectBest();
+      cutoff = candidates.at(-1);
+    },
+    listPairs: () => selectBest().map(({ countProduct, ...pair }) => pair),
+  };
 }

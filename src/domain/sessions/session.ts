@@ -76,6 +76,10 @@ export interface CompletedSession extends Session {
   endedAt: Instant;
 }
 
+export interface TaggedSession extends CompletedSession {
+  tagIds: string[];
+}
+
 type RequiredSessionFields = Pick<Session, 'id' | 'type' | 'source' | 'startedAt' | 'utcOffsetMin'>;
 
 /** Returns a session in its initial state, with `fields` overriding the defaults. */

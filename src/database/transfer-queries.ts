@@ -1,32 +1,23 @@
 import type { BackupSession } from '../domain/backup/backup';
 import { decodeEpochs } from '../domain/backup/epoch-runs';
 import type { StoredData } from '../domain/import/plan-merge';
-import type { CompletedSession } from '../domain/sessions/session';
-import type { Tag } from '../domain/tags/tag';
+import type { CompletedSession, TaggedSession } from '../domain/sessions/session';
 import { listAlarms } from './alarm-repository';
 import { saveEpochs } from './epoch-repository';
 import { readProperties } from './property-repository';
 import type { Database } from './schema';
 import { convertRowToSession, convertSessionToRow } from './session-repository';
+import { insertTagLinks, TAG_IDS } from './session-tag-repository';
+import { listTags } from './tag-repository';
 
-export interface TaggedSession extends CompletedSession {
-  tagIds: string[];
-}
+const SESSIONS_PER_INSERT = 50;
 
 /** Every completed session, oldest first. */
 export async function listTaggedSessions(database: Database): Promise<TaggedSession[]> {
   const rows = await database
     .selectFrom('session')
     .selectAll()
-    .select((builder) =>
-      builder
-        .selectFrom('sessionTag')
-        .select((builder) => builder.fn<string>('json_group_array', ['tagId']).as('tagIds'))
-        .whereRef('sessionId', '=', 'session.id')
-        .$asScalar()
-        .$notNull()
-        .as('tagIds'),
-    )
+    .select(TAG_IDS.as('tagIds'))
     .where('state', '=', 'completed')
     .orderBy('endedAt')
     .orderBy('id')
@@ -35,15 +26,6 @@ export async function listTaggedSessions(database: Database): Promise<TaggedSess
     ...(convertRowToSession(row) as CompletedSession),
     tagIds: JSON.parse(tagIds),
   }));
-}
-
-/** Ordered by name. */
-export function listTags(database: Database): Promise<Tag[]> {
-  return database
-    .selectFrom('tag')
-    .select(['id', 'name', 'createdAt'])
-    .orderBy('nameKey')
-    .execute();
 }
 
 export async function readStoredData(database: Database): Promise<StoredData> {
@@ -60,20 +42,20 @@ export async function readStoredData(database: Database): Promise<StoredData> {
   };
 }
 
-/** Inserts new sessions with their tag links and epochs. `sessions` must not be empty. */
+/** Inserts new sessions with their tag links and epochs. `onProgress` receives 0 to 1. */
 export async function insertSessions(
   database: Database,
   sessions: readonly BackupSession[],
+  onProgress?: (progress: number) => void,
 ): Promise<void> {
-  const rows = sessions.map(({ tagIds, epochRuns, ...session }) => convertSessionToRow(session));
-  await database.insertInto('session').values(rows).execute();
-
-  const links = sessions.flatMap(({ id, tagIds }) =>
-    tagIds.map((tagId) => ({ sessionId: id, tagId })),
-  );
-  if (links.length > 0) await database.insertInto('sessionTag').values(links).execute();
-
-  for (const { id, epochRuns } of sessions) {
-    if (epochRuns.length > 0) await saveEpochs(database, id, decodeEpochs(epochRuns));
+  for (let index = 0; index < sessions.length; index += SESSIONS_PER_INSERT) {
+    onProgress?.(index / sessions.length);
+    const batch = sessions.slice(index, index + SESSIONS_PER_INSERT);
+    const rows = batch.map(({ tagIds, epochRuns, ...session }) => convertSessionToRow(session));
+    await database.insertInto('session').values(rows).execute();
+    await insertTagLinks(database, batch);
+    for (const { id, epochRuns } of batch) {
+      if (epochRuns.length > 0) await saveEpochs(database, id, decodeEpochs(epochRuns));
+    }
   }
 }
