@@ -15,7 +15,7 @@ const CARD_TITLES = {
   '3-nights': /^Your last \d nights/,
   '4-after-nap': 'Nights after a nap',
   '5-short-night': 'Naps after a short night',
-  '6-pairs': 'Tag pairs',
+  '6-pairs': 'Often together',
 };
 
 /** From a card's title, the nearest ancestor that also holds its chart, its progress or a pair. */

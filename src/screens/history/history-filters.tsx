@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/chip';
-import { IconButton } from '../../components/icon-button';
 import { Sheet } from '../../components/sheet';
 import type { HistoryFilter } from '../../domain/history/history';
-import type { Tag } from '../../domain/tags/tag';
-import { spacing } from '../../theme';
+import { sortTagsByName, type Tag } from '../../domain/tags/tag';
 
 const ANY_TAG = { id: null, name: 'Any tag' };
 
@@ -20,15 +18,9 @@ interface HistoryFiltersProps {
   filter: HistoryFilter;
   tags: Tag[];
   onChange: (filter: HistoryFilter) => void;
-  onAddSession: () => void;
 }
 
-export function HistoryFilters({
-  filter,
-  tags,
-  onChange,
-  onAddSession,
-}: HistoryFiltersProps): ReactElement {
+export function HistoryFilters({ filter, tags, onChange }: HistoryFiltersProps): ReactElement {
   const [isChoosingTag, setIsChoosingTag] = useState(false);
   const selectedTag = tags.find((tag) => tag.id === filter.tagId) ?? ANY_TAG;
 
@@ -38,8 +30,8 @@ export function HistoryFilters({
   }
 
   return (
-    <View style={styles.bar}>
-      <ChipGroup style={styles.chips}>
+    <>
+      <ChipGroup style={styles.filters}>
         {TYPE_OPTIONS.map(({ type, label }) => (
           <Chip
             key={label}
@@ -61,17 +53,17 @@ export function HistoryFilters({
           />
         )}
       </ChipGroup>
-      <IconButton icon="plus" label="Add a session" onPress={onAddSession} />
       <Sheet
         isVisible={isChoosingTag}
         title="Filter by tag"
         onClose={() => setIsChoosingTag(false)}
       >
         <ChipGroup role="radiogroup" aria-label="Tag">
-          {[ANY_TAG, ...tags].map(({ id, name }) => (
+          {[ANY_TAG, ...sortTagsByName(tags)].map(({ id, name }) => (
             <Chip
               key={id ?? 'any'}
               label={name}
+              maxWidth="100%"
               role="radio"
               accent="primary"
               isSelected={id === selectedTag.id}
@@ -80,11 +72,11 @@ export function HistoryFilters({
           ))}
         </ChipGroup>
       </Sheet>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
-  chips: { flex: 1 },
+  // Fits the four chips on one line of a 320 pt screen.
+  filters: { columnGap: 6 },
 });

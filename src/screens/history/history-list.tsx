@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
@@ -12,18 +13,17 @@ import { useHistory } from '../../hooks/use-history';
 import { useNow } from '../../hooks/use-now';
 import { useTags } from '../../hooks/use-tags';
 import { useTimeFormat } from '../../hooks/use-time-format';
-import { SCREEN_MARGIN, spacing } from '../../theme';
+import type { SectionScrollProps } from '../insights/section-scroll';
 import { HistoryFilters } from './history-filters';
 import { HistoryRow } from './history-row';
 
 const NO_FILTER: HistoryFilter = { type: null, tagId: null };
 
-function openAddSession(): void {
+export function openAddSession(): void {
   router.navigate('/sessions/new');
 }
 
-/** Fills its parent and brings its own horizontal margins. */
-export function HistoryList(): ReactElement {
+export function HistoryList({ scrollProps }: { scrollProps: SectionScrollProps }): ReactElement {
   const now = useNow();
   const timeFormat = useTimeFormat();
   const { data: tags = [] } = useTags();
@@ -61,7 +61,8 @@ export function HistoryList(): ReactElement {
   }
 
   return (
-    <FlatList
+    <Animated.FlatList
+      {...scrollProps}
       aria-label="Sessions"
       data={entries}
       keyExtractor={({ session }) => session.id}
@@ -76,12 +77,7 @@ export function HistoryList(): ReactElement {
       onEndReached={() => history.hasNextPage && history.fetchNextPage({ cancelRefetch: false })}
       ListHeaderComponent={
         hasFilters ? (
-          <HistoryFilters
-            filter={filter}
-            tags={tags}
-            onChange={setChosenFilter}
-            onAddSession={openAddSession}
-          />
+          <HistoryFilters filter={filter} tags={tags} onChange={setChosenFilter} />
         ) : null
       }
       ListEmptyComponent={renderEmptyState()}
@@ -94,13 +90,10 @@ export function HistoryList(): ReactElement {
           />
         ) : null
       }
-      indicatorStyle="white"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
   firstUse: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
 });

@@ -35,7 +35,7 @@ export const HistoryRow = memo(function HistoryRow({
   isFirstOfDay,
   timeFormat,
 }: HistoryRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const { id, type, mood, startedAt, endedAt } = session;
   const formatTime = (instant: Instant): string =>
     timeFormat.formatTime(instant, getZoneOffsetMin(instant, getSessionZone(session)));
@@ -75,10 +75,10 @@ export const HistoryRow = memo(function HistoryRow({
             <Text
               variant="secondary"
               color="secondary"
-              numberOfLines={fontScale > COMPACT_FONT_SCALE ? 2 : 1}
+              numberOfLines={hasLargeText ? 2 : 1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {tags ? `${time} · ${tags}` : time}
+              {[time, tags].filter(Boolean).join(hasLargeText ? '\n' : ' · ')}
             </Text>
           </View>
           {mood !== null && (

@@ -2,7 +2,13 @@ import type { Metric } from '../../domain/insights/insight-session';
 import type { Comparison } from '../../domain/insights/statistics';
 import type { ImpactMetric } from '../../domain/insights/tag-impact';
 import type { PeriodDayCount, Trend, TrendMetric } from '../../domain/insights/trends';
-import { formatDifference, formatMetric, getShownDifference, roundMetric } from './format-metric';
+import {
+  formatDifference,
+  formatMagnitude,
+  formatMetric,
+  getShownDifference,
+  roundMetric,
+} from './format-metric';
 
 type ComparedMetric = Exclude<Metric, 'asleepMin'>;
 
@@ -11,24 +17,38 @@ export interface MetricComparison {
   comparison: Comparison;
 }
 
-const CLAUSES: Record<ComparedMetric, (amount: string, isHigher: boolean) => string> = {
-  latencyMin: (amount, isHigher) => `You fall asleep ${amount} ${isHigher ? 'later' : 'sooner'}`,
-  efficiency: (amount, isHigher) => `Your efficiency is ${amount} ${isHigher ? 'higher' : 'lower'}`,
-  mood: (amount, isHigher) => `You rate your mood ${amount} ${isHigher ? 'higher' : 'lower'}`,
+/** A sentence in two parts: "You fall asleep" and "6 min later". */
+interface Finding {
+  subject: string;
+  difference: string;
+}
+
+const WORDS: Record<ComparedMetric, { subject: string; higher: string; lower: string }> = {
+  latencyMin: { subject: 'You fall asleep', higher: 'later', lower: 'sooner' },
+  efficiency: { subject: 'Your efficiency is', higher: 'higher', lower: 'lower' },
+  mood: { subject: 'Your mood is', higher: 'higher', lower: 'lower' },
 };
 
-/** Describes the first metric that differs. `condition` completes the sentence: "after a nap". */
-export function describeComparisons(
-  comparisons: readonly MetricComparison[],
-  condition: string,
-): string {
-  for (const { metric, comparison } of comparisons) {
-    const difference = getShownDifference(metric, comparison);
-    if (difference === null || difference === 0) continue;
-    const amount = formatMetric(metric, Math.abs(difference));
-    return `${CLAUSES[metric](amount, difference > 0)} ${condition}`;
-  }
-  return `You sleep about the same ${condition}`;
+/** Differences that count as equally large, when metrics compete for a card's finding. */
+const EQUIVALENT_DIFFERENCES: Record<ComparedMetric, number> = {
+  latencyMin: 5,
+  efficiency: 0.05,
+  mood: 0.5,
+};
+
+/** Describes the metric that differs most. */
+export function describeComparisons(comparisons: readonly MetricComparison[]): Finding {
+  const [largest] = comparisons
+    .map(({ metric, comparison }) => {
+      const difference = getShownDifference(metric, comparison) ?? 0;
+      return { metric, difference, size: Math.abs(difference) / EQUIVALENT_DIFFERENCES[metric] };
+    })
+    .sort((first, second) => second.size - first.size);
+  if (!largest || largest.size === 0) return { subject: 'You sleep', difference: 'about the same' };
+
+  const { subject, higher, lower } = WORDS[largest.metric];
+  const amount = formatMagnitude(largest.metric, largest.difference);
+  return { subject, difference: `${amount} ${largest.difference > 0 ? higher : lower}` };
 }
 
 /** The words that follow a tag's name. They state an association, never a cause. */
@@ -43,11 +63,14 @@ export function describeChange(
   metric: TrendMetric,
   trend: Trend,
   dayCount: PeriodDayCount,
-): string | null {
+): { text: string; isImprovement: boolean } | null {
   const difference = getShownDifference(metric, trend);
   if (difference === null) return null;
   const change = difference === 0 ? 'Same as' : `${formatDifference(metric, difference)} vs`;
-  return `${change} prior ${dayCount} days`;
+  return {
+    text: `${change} prior ${dayCount} days`,
+    isImprovement: metric === 'latencyMin' ? difference < 0 : difference > 0,
+  };
 }
 
 /** The spoken summary of a trend line, which must have at least one point. */
@@ -61,9 +84,4 @@ export function describeTrendLine(
     (mean) => formatMetric(metric, mean),
   );
   return `Daily average over ${dayCount} days: lowest ${lowest}, highest ${highest}, latest ${latest}.`;
-}
-
-export function describeOccurrences(count: number): string {
-  if (count === 0) return 'never';
-  return count === 1 ? 'once' : `${count} times`;
 }

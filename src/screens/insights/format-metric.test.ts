@@ -12,7 +12,8 @@ test.each([
 
 test.each([
   ['mood', 0.87, '+0.9'],
-  ['efficiency', -0.13, '−13%'],
+  ['efficiency', -0.13, '−13 pts'],
+  ['efficiency', 0.012, '+1 pt'],
   ['mood', -0.04, '0.0'],
 ])('a %s difference of %f is shown as %s', (metric, difference, expected) => {
   expect(formatDifference(metric, difference)).toBe(expected);

@@ -1,6 +1,6 @@
 import type { Metric } from '../../domain/insights/insight-session';
 import type { Comparison } from '../../domain/insights/statistics';
-import { formatDuration } from '../../domain/time/format-duration';
+import { formatCount, formatDuration } from '../../domain/time/format-duration';
 
 interface MetricFormat {
   label: string;
@@ -37,9 +37,16 @@ export function formatMetric(metric: Metric, value: number): string {
   return METRIC_FORMATS[metric].format(roundMetric(metric, value));
 }
 
-/** "+0.9" or "−13%"; no sign if `difference` rounds to zero. */
+/** The unsigned size of `difference`. For efficiency it is in percentage points: "13 pts". */
+export function formatMagnitude(metric: Metric, difference: number): string {
+  const magnitude = roundMetric(metric, Math.abs(difference));
+  if (metric === 'efficiency') return formatCount(Math.round(magnitude * 100), 'pt');
+  return formatMetric(metric, magnitude);
+}
+
+/** "+0.9" or "−13 pts"; no sign if `difference` rounds to zero. */
 export function formatDifference(metric: Metric, difference: number): string {
-  const magnitude = formatMetric(metric, Math.abs(difference));
+  const magnitude = formatMagnitude(metric, difference);
   if (roundMetric(metric, difference) === 0) return magnitude;
   return `${difference > 0 ? '+' : '−'}${magnitude}`;
 }

@@ -19,7 +19,7 @@ test('acceptance check 7: tags that share 4 of 6 sessions appear under "Often to
   expect(screen.getByRole('heading', { name: 'Often together' })).toBeOnTheScreen();
   expect(
     screen.getByLabelText(
-      'Often together: noisy and coffee, 4 times, 1.5 times as often as by chance',
+      'Often together: noisy and coffee, 4 sessions, 1.5 times as often as by chance',
     ),
   ).toBeOnTheScreen();
 });

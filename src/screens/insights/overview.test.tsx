@@ -86,7 +86,7 @@ test('nights after a nap lead with the difference in latency', async () => {
 
   await renderOverview([...naps, ...nights]);
 
-  expect(screen.getByText('You fall asleep 6 min later after a nap')).toBeOnTheScreen();
+  expect(screen.getByText('You fall asleep 6 min later on these nights.')).toBeOnTheScreen();
 });
 
 test('naps after a short night lead with the difference in mood when latency is equal', async () => {
@@ -96,24 +96,31 @@ test('naps after a short night lead with the difference in mood when latency is 
 
   await renderOverview([...naps, ...nights]);
 
-  expect(screen.getByText('You rate your mood 2.0 higher after a short night')).toBeOnTheScreen();
+  expect(screen.getByText('Your mood is 2.0 higher in these naps.')).toBeOnTheScreen();
 });
 
 test("a tag's row speaks its differences and its session count", async () => {
   await renderOverview(buildTaggedNaps(['eye mask']));
 
   expect(
-    screen.getByRole('img', { name: 'eye mask, mood +2.0, efficiency 0%, 3 naps' }),
+    screen.getByRole('img', { name: 'eye mask, mood +2.0, efficiency 0 pts, 3 naps' }),
   ).toBeOnTheScreen();
 });
 
 test('"Show all" reveals the tags after the first 5', async () => {
-  const app = await renderOverview(buildTaggedNaps([...'abcdefg']));
+  const app = await renderOverview(buildTaggedNaps([...'abcdefgh']));
   expect(screen.getAllByRole('img', { name: /, mood / })).toHaveLength(5);
 
-  await app.press('Show all 7 tags');
+  await app.press('Show all 8 tags');
+
+  expect(screen.getAllByRole('img', { name: /, mood / })).toHaveLength(8);
+});
+
+test('7 tags are all shown, with no "Show all"', async () => {
+  await renderOverview(buildTaggedNaps([...'abcdefg']));
 
   expect(screen.getAllByRole('img', { name: /, mood / })).toHaveLength(7);
+  expect(screen.queryByRole('button', { name: /^Show all/ })).toBeNull();
 });
 
 test('a 60-character tag is limited to one line in the finding, the chart and the chip', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { EmptyState } from '../../components/empty-state';
 import { ErrorState } from '../../components/error-state';
@@ -9,19 +10,20 @@ import { Text } from '../../components/text';
 import type { InsightReport } from '../../domain/insights/insights';
 import { formatCount } from '../../domain/time/format-duration';
 import { useInsights } from '../../hooks/use-insights';
-import { SCREEN_MARGIN, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { CircadianHintCard } from '../shared/circadian-hint-card';
 import { BestNapCard } from './cards/best-nap-card';
 import { NapsAfterShortNightCard, NightsAfterNapCard } from './cards/night-nap-cards';
 import { ScheduleCard } from './cards/schedule-card';
 import { TagPairsCard } from './cards/tag-pairs-card';
+import type { SectionScrollProps } from './section-scroll';
 import { TypeInsights } from './type-insights';
 
-export function Overview(): ReactElement {
+export function Overview({ scrollProps }: { scrollProps: SectionScrollProps }): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content} indicatorStyle="white">
+    <Animated.ScrollView {...scrollProps}>
       <OverviewContent />
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
@@ -30,7 +32,7 @@ function OverviewContent(): ReactElement {
   if (isError) return <ErrorState title="Couldn't load your insights" onRetry={refetch} />;
   if (!report) return <LoadingState />;
   return (
-    <>
+    <View style={styles.cards}>
       <CircadianHintCard />
       {report.sessionCount === 0 && (
         <EmptyState
@@ -50,7 +52,7 @@ function OverviewContent(): ReactElement {
         tagNamesById={report.tagNamesById}
       />
       {report.sessionCount > 0 && <Totals report={report} />}
-    </>
+    </View>
   );
 }
 
@@ -58,26 +60,19 @@ function Totals({ report }: { report: InsightReport }): ReactElement {
   const naps = formatCount(report.nap.sessionCount, 'nap');
   const nights = formatCount(report.night.sessionCount, 'night');
   return (
-    <>
-      <Text variant="secondary" color="secondary" align="center" style={styles.totals}>
+    <View style={styles.totals}>
+      <Text variant="secondary" color="secondary" align="center">
         Based on {naps} and {nights}
       </Text>
-      <Text variant="caption" color="tertiary" align="center" style={styles.disclaimer}>
-        Sleep figures are estimates. Efficiency is the share of your time in bed spent asleep. A tag
-        can go with a result without causing it.
+      <Text variant="caption" color="tertiary" align="center">
+        Sleep figures are estimates. Efficiency is the share of your time in bed spent asleep, and
+        changes in it are in percentage points (pts). A tag can go with a result without causing it.
       </Text>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
-  },
-  totals: { marginTop: spacing.sm, marginBottom: -spacing.sm },
-  disclaimer: { paddingHorizontal: spacing.lg },
+  cards: { gap: spacing.md },
+  totals: { gap: spacing.xs, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -7,11 +7,10 @@ import {
   getNextNapWindow,
   type NapWindow,
 } from '../../domain/insights/circadian-hint';
+import { preventLineBreaks } from '../../domain/time/prevent-line-breaks';
 import { useCircadianHint } from '../../hooks/use-circadian-hint';
 import { useNow } from '../../hooks/use-now';
 import { useTimeFormat } from '../../hooks/use-time-format';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const REASONS: Record<CircadianHint['basis'], string> = {
   default: 'when energy often dips',
@@ -34,7 +33,7 @@ export function CircadianHintCard(): ReactElement | null {
 function HintCard({ hint }: { hint: CircadianHint }): ReactElement {
   const { formatTime } = useTimeFormat();
   const { timing, startAt, endAt } = getNextNapWindow(hint, useNow());
-  const range = `${formatTime(startAt)}–${formatTime(endAt)}`.replaceAll(' ', NO_BREAK_SPACE);
+  const range = preventLineBreaks(`${formatTime(startAt)}–${formatTime(endAt)}`);
   return (
     <Card isList accessible>
       <ListRow

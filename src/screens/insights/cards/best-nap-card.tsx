@@ -45,6 +45,7 @@ export function BestNapCard({ durations }: { durations: NapDurations }): ReactEl
   return (
     <InsightCard
       title={TITLE}
+      hasFigure
       finding={
         <View accessible aria-label={`${duration}, ${verdict}`} style={styles.finding}>
           <Numeral text={duration} size={42} color="nap" unitColor="nap" />

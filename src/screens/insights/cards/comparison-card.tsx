@@ -24,7 +24,7 @@ interface ComparisonCardProps {
   /** The type of the sessions that are compared. */
   type: SessionType;
   comparisons: readonly MetricComparison[];
-  /** Completes the finding: "after a nap". */
+  /** Completes the finding: "on these nights". */
   condition: string;
   sideLabels: Record<Side, string>;
   /** Says how sessions are assigned to the two sides. */
@@ -55,6 +55,7 @@ export function ComparisonCard({
     );
   }
 
+  const { subject, difference } = describeComparisons(available);
   const sessionCount = Math.max(
     ...available.map(
       ({ comparison }) => comparison.subject.sessionCount + comparison.baseline.sessionCount,
@@ -63,7 +64,11 @@ export function ComparisonCard({
   return (
     <InsightCard
       title={title}
-      finding={describeComparisons(available, condition)}
+      finding={
+        <Text color="secondary">
+          {subject} <Text color={type}>{difference}</Text> {condition}.
+        </Text>
+      }
       footnote={`From ${formatCount(sessionCount, type)}. ${definition}`}
     >
       {available.map((entry) => (

@@ -3,13 +3,12 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '../../../components/card';
 import { Text } from '../../../components/text';
-import { colors, radii, spacing } from '../../../theme';
 
 interface InsightCardProps {
   title: string;
-  /** A string is set as the card's headline. */
-  finding?: ReactNode;
-  badge?: string;
+  /** Makes `title` a small label, for a finding that is a large figure. */
+  hasFigure?: boolean;
+  finding: ReactNode;
   /** The evidence. */
   children: ReactNode;
   /** States the session count. */
@@ -20,8 +19,8 @@ interface InsightCardProps {
 /** The finding, then the evidence, then the session count. */
 export function InsightCard({
   title,
+  hasFigure = false,
   finding,
-  badge,
   children,
   footnote,
   style,
@@ -29,17 +28,14 @@ export function InsightCard({
   return (
     <Card style={style}>
       <View style={styles.header}>
-        <View style={styles.line}>
-          <Text role="heading" variant="secondary" color="secondary" style={styles.shrink}>
-            {title}
-          </Text>
-          {badge && (
-            <View style={styles.badge}>
-              <Text variant="caption">{badge}</Text>
-            </View>
-          )}
-        </View>
-        {typeof finding === 'string' ? <Text variant="heading">{finding}</Text> : finding}
+        <Text
+          role="heading"
+          variant={hasFigure ? 'secondary' : 'heading'}
+          color={hasFigure ? 'secondary' : 'primary'}
+        >
+          {title}
+        </Text>
+        {finding}
       </View>
       {children}
       <Text variant="caption" color="tertiary">
@@ -51,18 +47,4 @@ export function InsightCard({
 
 const styles = StyleSheet.create({
   header: { gap: 2 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  shrink: { flexShrink: 1 },
-  badge: {
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.raised,
-  },
 });

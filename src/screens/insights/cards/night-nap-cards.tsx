@@ -5,6 +5,7 @@ import type {
   NightsAfterNap,
 } from '../../../domain/insights/night-nap-comparisons';
 import { formatDuration } from '../../../domain/time/format-duration';
+import { preventLineBreaks } from '../../../domain/time/prevent-line-breaks';
 import { ComparisonCard } from './comparison-card';
 
 export function NightsAfterNapCard({ latencyMin, efficiency }: NightsAfterNap): ReactElement {
@@ -16,7 +17,7 @@ export function NightsAfterNapCard({ latencyMin, efficiency }: NightsAfterNap): 
         { metric: 'latencyMin', comparison: latencyMin },
         { metric: 'efficiency', comparison: efficiency },
       ]}
-      condition="after a nap"
+      condition="on these nights"
       sideLabels={{ subject: 'After a nap', baseline: 'No nap' }}
       definition="A nap counts in the 12 h before bedtime."
       requirement="Track 3 nights after a nap, and 3 without."
@@ -37,9 +38,9 @@ export function NapsAfterShortNightCard({
         { metric: 'latencyMin', comparison: latencyMin },
         { metric: 'mood', comparison: mood },
       ]}
-      condition="after a short night"
+      condition="in these naps"
       sideLabels={{ subject: 'Short night', baseline: 'Longer night' }}
-      definition={`Short is under your usual ${formatDuration(medianInBedMin ?? 0)} in bed.`}
+      definition={`Short is under your usual ${preventLineBreaks(formatDuration(medianInBedMin ?? 0))} in bed.`}
       requirement="Nap after 3 shorter and 3 longer nights."
     />
   );

@@ -10,6 +10,7 @@ import { type Accent, spacing } from '../../../theme';
 
 interface PendingCardProps {
   title: string;
+  /** Omit it for a card of half the width, whose title is then smaller. */
   icon?: IconName;
   /** How many of the 3 required sessions exist. */
   sessionCount: number;
@@ -28,27 +29,24 @@ export function PendingCard({
   accent,
   style,
 }: PendingCardProps): ReactElement {
-  const progressText = `${sessionCount} of ${MIN_SESSION_COUNT}`;
   return (
     <Card style={style}>
       <View style={styles.header}>
-        <Text role="heading" variant="label" style={styles.title}>
+        <Text role="heading" variant={icon ? 'heading' : 'label'} style={styles.title}>
           {title}
         </Text>
         {icon && <Icon name={icon} size={20} color={accent} />}
       </View>
       <ProgressBar
-        label={`${title}: ${progressText} sessions`}
+        label={`${title}: ${sessionCount} of ${MIN_SESSION_COUNT} sessions`}
         progress={sessionCount / MIN_SESSION_COUNT}
         segmentCount={MIN_SESSION_COUNT}
         color={accent}
       />
       <View style={styles.status}>
+        <Text>Need more data</Text>
         <Text variant="secondary" color="secondary">
-          Need more data
-        </Text>
-        <Text variant="caption" color="tertiary">
-          {progressText}. {requirement}
+          {requirement}
         </Text>
       </View>
     </Card>

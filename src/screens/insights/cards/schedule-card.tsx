@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Numeral } from '../../../components/numeral';
 import { Text } from '../../../components/text';
+import { convertToTimeOfDay } from '../../../domain/insights/minute-of-day';
 import { RECENT_NIGHT_COUNT, type SleepSchedule } from '../../../domain/insights/sleep-schedule';
-import { convertToTimeOfDay } from '../../../domain/insights/wall-clock';
 import { formatDuration } from '../../../domain/time/format-duration';
 import { type TimeFormat, useTimeFormat } from '../../../hooks/use-time-format';
 import { ScheduleChart } from '../charts/schedule-chart';
@@ -33,6 +33,7 @@ export function ScheduleCard({ schedule, nightCount }: ScheduleCardProps): React
   return (
     <InsightCard
       title={`Your last ${bars.length} nights`}
+      hasFigure
       finding={
         <>
           <Numeral text={`${formatDuration(meanInBedMin)} in bed`} size={38} />
@@ -41,7 +42,7 @@ export function ScheduleCard({ schedule, nightCount }: ScheduleCardProps): React
           </Text>
         </>
       }
-      footnote={`Average of ${bars.length} nights. The dim start is time to fall asleep.`}
+      footnote={`Average of ${bars.length} nights. A bar is dim until you fell asleep.`}
     >
       <ScheduleChart schedule={schedule} />
     </InsightCard>

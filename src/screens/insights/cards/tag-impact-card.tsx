@@ -6,16 +6,15 @@ import { Text } from '../../../components/text';
 import type { ImpactMetric, TagEffect, TagImpact } from '../../../domain/insights/tag-impact';
 import type { SessionType } from '../../../domain/sessions/session';
 import { formatCount } from '../../../domain/time/format-duration';
-import { colors, spacing } from '../../../theme';
-import { Bar } from '../charts/bar';
-import { BarRow } from '../charts/bar-row';
+import { spacing } from '../../../theme';
+import { TagEffectRow } from '../charts/tag-effect-row';
 import { describeTagEffect } from '../findings';
-import { formatDifference, roundMetric } from '../format-metric';
 import { InsightCard } from './insight-card';
 import { PendingCard } from './pending-card';
 
 const COLLAPSED_TAG_COUNT = 5;
-const COLUMN_WIDTHS = { label: 100, value: 44 };
+/** Up to this count, the hidden rows would take little more room than the button. */
+const MAX_UNCOLLAPSED_TAG_COUNT = 7;
 /** The smallest difference that fills half the chart, so that a slight one looks slight. */
 const MIN_FULL_SCALE: Record<ImpactMetric, number> = { mood: 1, efficiency: 0.1 };
 
@@ -37,7 +36,7 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
         icon="tag"
         title={title}
         sessionCount={impact.comparableSessionCount}
-        requirement={`Log 3 ${type}s with the same tag, and 3 without.`}
+        requirement={`Track 3 ${type}s with the same tag, and 3 without.`}
         accent={type}
       />
     );
@@ -45,33 +44,29 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
 
   const getDifference = ({ differences }: TagEffect): number => differences[metric] ?? 0;
   const fullScale = Math.max(MIN_FULL_SCALE[metric], Math.abs(getDifference(strongestEffect)));
+  const isCollapsible = effects.length > MAX_UNCOLLAPSED_TAG_COUNT;
   const shownEffects = effects
-    .slice(0, isExpanded ? effects.length : COLLAPSED_TAG_COUNT)
+    .slice(0, isCollapsible && !isExpanded ? COLLAPSED_TAG_COUNT : effects.length)
     .sort((first, second) => getDifference(second) - getDifference(first));
-  const legend = metric === 'mood' ? 'Mood and efficiency' : 'Efficiency';
+  const legend = metric === 'mood' ? 'Mood (the bar) and efficiency' : 'Efficiency';
 
   return (
     <InsightCard
       title={title}
       finding={
-        <>
-          <View accessible style={styles.finding}>
-            <Text variant="heading" color={type} numberOfLines={1} style={styles.findingText}>
-              {tagNamesById[strongestEffect.tagId]}
-            </Text>
-            <Text variant="heading" style={styles.findingText}>
-              {describeTagEffect(metric, getDifference(strongestEffect))}
-            </Text>
-          </View>
-          <Text variant="caption" color="secondary">
-            {legend}, against {type}s without the tag
+        <View accessible style={styles.finding}>
+          <Text color={type} numberOfLines={1} style={styles.findingText}>
+            {tagNamesById[strongestEffect.tagId]}
           </Text>
-        </>
+          <Text color="secondary" style={styles.findingText}>
+            {describeTagEffect(metric, getDifference(strongestEffect))}.
+          </Text>
+        </View>
       }
-      footnote={`From ${formatCount(impact.sessionCount, type)}.`}
+      footnote={`From ${formatCount(impact.sessionCount, type)}. ${legend}, against ${type}s without the tag.`}
     >
       {shownEffects.map((effect) => (
-        <EffectRow
+        <TagEffectRow
           key={effect.tagId}
           name={tagNamesById[effect.tagId] ?? ''}
           effect={effect}
@@ -80,7 +75,7 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
           type={type}
         />
       ))}
-      {effects.length > COLLAPSED_TAG_COUNT && (
+      {isCollapsible && (
         <Button
           label={isExpanded ? 'Show fewer tags' : `Show all ${effects.length} tags`}
           variant="secondary"
@@ -89,45 +84,6 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
         />
       )}
     </InsightCard>
-  );
-}
-
-interface EffectRowProps {
-  name: string;
-  effect: TagEffect;
-  /** The metric that the bar shows. */
-  metric: ImpactMetric;
-  fullScale: number;
-  type: SessionType;
-}
-
-function EffectRow({ name, effect, metric, fullScale, type }: EffectRowProps): ReactElement {
-  const { mood, efficiency } = effect.differences;
-  const moodText = mood === null ? null : formatDifference('mood', mood);
-  const efficiencyText = efficiency === null ? null : formatDifference('efficiency', efficiency);
-  const countText = formatCount(effect.sessionCount, type);
-  const difference = roundMetric(metric, effect.differences[metric] ?? 0);
-  const color = difference > 0 ? 'positive' : 'negative';
-  const tip = 0.5 + (0.5 * difference) / roundMetric(metric, fullScale);
-  const segment = { start: Math.min(0.5, tip), end: Math.max(0.5, tip), color: colors[color] };
-  const summaryParts = [
-    name,
-    moodText && `mood ${moodText}`,
-    efficiencyText && `efficiency ${efficiencyText}`,
-    countText,
-  ];
-  return (
-    <BarRow
-      label={name}
-      labelCaption={countText}
-      value={(metric === 'mood' ? moodText : efficiencyText) ?? '–'}
-      valueCaption={metric === 'mood' ? (efficiencyText ?? '–') : undefined}
-      valueColor={difference === 0 ? 'secondary' : color}
-      columnWidths={COLUMN_WIDTHS}
-      summary={summaryParts.filter(Boolean).join(', ')}
-    >
-      <Bar segments={difference === 0 ? [] : [segment]} thickness={14} hasCenterAxis />
-    </BarRow>
   );
 }
 

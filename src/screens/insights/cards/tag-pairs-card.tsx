@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from '../../../components/card';
+import { Card, Divider } from '../../../components/card';
 import { Chip } from '../../../components/chip';
 import { Text } from '../../../components/text';
 import type { TopTagPairs } from '../../../domain/insights/insights';
 import { MIN_SESSION_COUNT } from '../../../domain/insights/statistics';
 import type { TagPair } from '../../../domain/insights/tag-pairs';
 import { formatCount } from '../../../domain/time/format-duration';
-import { spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import { useHasLargeText } from '../charts/use-has-large-text';
-import { describeOccurrences } from '../findings';
-import { InsightCard } from './insight-card';
 import { PendingCard } from './pending-card';
-
-const TITLE = 'Tag pairs';
 
 interface TagPairsCardProps {
   pairs: TopTagPairs;
@@ -31,7 +27,7 @@ export function TagPairsCard({
     return (
       <PendingCard
         icon="tag"
-        title={TITLE}
+        title="Tag pairs"
         sessionCount={sessionCount}
         requirement="Tag your sessions to see what goes together."
         accent="nap"
@@ -45,32 +41,42 @@ export function TagPairsCard({
     ? '2× is twice as often as by chance.'
     : 'Add two or more tags to a session to find pairs.';
   return (
-    <InsightCard
-      title={TITLE}
-      badge={hasPairs && isEarlyPattern ? 'Early pattern' : undefined}
-      finding={
-        <PairList title="Often together" pairs={frequentPairs} tagNamesById={tagNamesById} />
-      }
-      footnote={`From ${formatCount(sessionCount, 'session')}. ${explanation}`}
-    >
+    <Card>
+      <PairList
+        title="Often together"
+        badge={hasPairs && isEarlyPattern ? 'Early pattern' : undefined}
+        pairs={frequentPairs}
+        tagNamesById={tagNamesById}
+      />
       <Divider />
       <PairList title="Rarely together" pairs={infrequentPairs} tagNamesById={tagNamesById} />
-    </InsightCard>
+      <Text variant="caption" color="tertiary">
+        From {formatCount(sessionCount, 'session')}. {explanation}
+      </Text>
+    </Card>
   );
 }
 
 interface PairListProps {
   title: string;
+  badge?: string;
   pairs: readonly TagPair[];
   tagNamesById: Record<string, string>;
 }
 
-function PairList({ title, pairs, tagNamesById }: PairListProps): ReactElement {
+function PairList({ title, badge, pairs, tagNamesById }: PairListProps): ReactElement {
   return (
     <View style={styles.list}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {badge && (
+          <View style={styles.badge}>
+            <Text variant="caption">{badge}</Text>
+          </View>
+        )}
+      </View>
       {pairs.length === 0 && (
         <Text variant="secondary" color="secondary">
           No pair stands out yet.
@@ -99,8 +105,8 @@ function PairRow({ listTitle, pair, tagNamesById }: PairRowProps): ReactElement 
   const [shorterName = '', longerName = ''] = pair.tagIds
     .map((tagId) => tagNamesById[tagId] ?? '')
     .sort((first, second) => first.length - second.length);
-  const occurrences = describeOccurrences(pair.cooccurrenceCount);
-  const lift = Number(pair.lift.toFixed(1));
+  const occurrences = formatCount(pair.cooccurrenceCount, 'session');
+  const lift = pair.lift.toFixed(1);
   return (
     <View
       accessible
@@ -118,11 +124,13 @@ function PairRow({ listTitle, pair, tagNamesById }: PairRowProps): ReactElement 
       </View>
       <View style={isStacked && styles.row}>
         <Text variant="secondary" align="right" isTabular>
-          {lift}×
+          {pair.cooccurrenceCount === 0 ? 'Never' : `${lift}×`}
         </Text>
-        <Text variant="caption" color="tertiary" align="right" isTabular>
-          {occurrences}
-        </Text>
+        {pair.cooccurrenceCount > 0 && (
+          <Text variant="caption" color="tertiary" align="right" isTabular>
+            {occurrences}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -130,6 +138,19 @@ function PairRow({ listTitle, pair, tagNamesById }: PairRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  badge: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.raised,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   chips: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
   // Only the longer name shrinks, unless both are long.

@@ -33,7 +33,7 @@ export function TrendCard({ metric, trend, type, dayCount }: TrendCardProps): Re
       <PendingCard
         title={title}
         sessionCount={sessionCount}
-        requirement={`Measure 3 ${type}s within ${dayCount} days.`}
+        requirement={`Track 3 ${type}s within ${dayCount} days.`}
         accent={type}
         style={style}
       />
@@ -44,12 +44,13 @@ export function TrendCard({ metric, trend, type, dayCount }: TrendCardProps): Re
   return (
     <InsightCard
       title={title}
+      hasFigure
       finding={
         <>
           <Numeral text={formatMetric(metric, mean)} size={38} />
           {change && (
-            <Text variant="caption" color="secondary">
-              {change}
+            <Text variant="caption" color={change.isImprovement ? 'positive' : 'secondary'}>
+              {change.text}
             </Text>
           )}
         </>

@@ -20,6 +20,7 @@ interface BarRowProps {
   value: string;
   valueCaption?: string;
   valueColor?: ColorName;
+  valueCaptionColor?: ColorName;
   columnWidths: ColumnWidths;
   /** Makes the row one accessible element. Omit it inside a chart that has its own summary. */
   summary?: string;
@@ -34,6 +35,7 @@ export function BarRow({
   value,
   valueCaption,
   valueColor = 'primary',
+  valueCaptionColor = 'tertiary',
   columnWidths,
   summary,
   children,
@@ -61,7 +63,7 @@ export function BarRow({
             {value}
           </Text>
           {valueCaption && (
-            <Text variant="caption" color="tertiary" align="right" isTabular>
+            <Text variant="caption" color={valueCaptionColor} align="right" isTabular>
               {valueCaption}
             </Text>
           )}
