@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
-import { type Accent, spacing } from '../../theme';
+import { type Accent, PINNED_FONT_SCALE, spacing } from '../../theme';
 
 interface CardHeaderProps {
   title: string;
@@ -16,7 +16,12 @@ export function CardHeader({ title, icon, accent, action }: CardHeaderProps): Re
   return (
     <View style={styles.header}>
       {icon}
-      <Text role="heading" variant="heading" style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Button {...action} variant="text" color={accent} style={styles.action} />

@@ -5,10 +5,11 @@ import { formatCount, formatDuration } from '../../domain/time/format-duration';
 import { MINUTE_MS } from '../../domain/time/units';
 import type { SessionClock } from '../../hooks/use-session-clock';
 
-interface Movement {
+export interface Movement {
   bins: MovementBin[];
   unknownIntervals: Interval[];
-  awakenings: Interval[];
+  /** Null where they are not counted: in a nap, and without measured sleep. */
+  awakenings: Interval[] | null;
 }
 
 /** What a screen reader speaks in place of the chart. */
@@ -22,19 +23,10 @@ export function summarizeMovement(
     `Movement from ${formatTime(startedAt)} to ${formatTime(wokeAt)}.`,
     onsetAt !== null && `Fell asleep at ${formatTime(onsetAt)}.`,
     `Moving for ${formatDuration(movingMin)} in all.`,
-    awakenings.length > 0 && `${formatCount(awakenings.length, 'awakening')}.`,
+    awakenings && `${formatCount(awakenings.length, 'awakening')}.`,
     unknownIntervals.length > 0 &&
       `No data for ${formatDuration(sumDurationMin(unknownIntervals))}.`,
   ]);
-}
-
-/** The legend's lines, one for each kind of mark that the chart has and does not label. */
-export function describeMarks({ unknownIntervals, awakenings }: Movement): string[] {
-  const unknownMin = sumDurationMin(unknownIntervals);
-  return [
-    ...(awakenings.length > 0 ? ['Dots mark awakenings.'] : []),
-    ...(unknownMin > 0 ? [`Hatched: no data for ${formatDuration(unknownMin)}.`] : []),
-  ];
 }
 
 /** The readout for the bin under the finger, such as "02:15 · Moved for 3 min". */

@@ -5,10 +5,10 @@ import { Card } from '../../components/card';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import { compareLatency } from '../../domain/history/describe-session';
-import { type Interval, sumDurationMin } from '../../domain/history/movement';
-import { type CompletedSession, getInBedMin } from '../../domain/sessions/session';
+import type { CompletedSession } from '../../domain/sessions/session';
 import { formatDuration } from '../../domain/time/format-duration';
 import { type ColorName, spacing } from '../../theme';
+import { formatMetric, getMetricLabel } from '../insights/format-metric';
 
 const MIN_CARD_WIDTH = 130;
 /** Below this, the longest title fits on one line only in the smaller size. */
@@ -25,22 +25,12 @@ interface Metric {
 interface MetricCardsProps {
   session: CompletedSession;
   usualLatencyMin: number | null;
-  /** Null where they are not counted: in a nap, and without measured sleep. */
-  awakenings: Interval[] | null;
 }
 
-export function MetricCards({
-  session,
-  usualLatencyMin,
-  awakenings,
-}: MetricCardsProps): ReactElement | null {
+export function MetricCards({ session, usualLatencyMin }: MetricCardsProps): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   if (session.latencyMin === null && session.efficiency === null) return null;
-  const metrics = [
-    getLatencyMetric(session, usualLatencyMin),
-    getEfficiencyMetric(session),
-    ...(awakenings ? [getAwakeningMetric(awakenings), getInBedMetric(session)] : []),
-  ];
+  const metrics = [getLatencyMetric(session, usualLatencyMin), getEfficiencyMetric(session)];
   return (
     <View style={styles.grid}>
       {metrics.map(({ title, value, caption, captionColor = 'tertiary' }) => (
@@ -53,8 +43,8 @@ export function MetricCards({
           <Text variant={width < MIN_WIDE_WINDOW_WIDTH ? 'caption' : 'secondary'} color="secondary">
             {title}
           </Text>
-          <Numeral text={value} size={34} />
-          <Text variant="caption" color={captionColor} style={styles.caption}>
+          <Numeral text={value} size={38} />
+          <Text variant="caption" color={captionColor}>
             {caption}
           </Text>
         </Card>
@@ -67,10 +57,10 @@ function getLatencyMetric(
   { latencyMin, onsetAt, source }: CompletedSession,
   usualLatencyMin: number | null,
 ): Metric {
-  const title = 'Time to fall asleep';
+  const title = getMetricLabel('latencyMin');
   if (latencyMin === null) {
     const isUndetected = source === 'sensor' && onsetAt === null;
-    return { title, value: NO_VALUE, caption: isUndetected ? 'Not detected' : 'Not known' };
+    return { title, value: NO_VALUE, caption: isUndetected ? 'not detected' : 'not known' };
   }
   const value = formatDuration(latencyMin);
   if (usualLatencyMin === null) return { title, value, caption: 'after you lay down' };
@@ -79,29 +69,12 @@ function getLatencyMetric(
 }
 
 function getEfficiencyMetric({ efficiency }: CompletedSession): Metric {
-  const title = 'Efficiency';
-  if (efficiency === null) return { title, value: NO_VALUE, caption: 'Not known' };
-  return { title, value: `${Math.round(efficiency * 100)}%`, caption: 'of your time in bed' };
-}
-
-function getAwakeningMetric(awakenings: Interval[]): Metric {
-  const caption =
-    awakenings.length === 0
-      ? 'of 3 min or more'
-      : `${formatDuration(sumDurationMin(awakenings))} in all`;
-  return { title: 'Awakenings', value: String(awakenings.length), caption };
-}
-
-function getInBedMetric(session: CompletedSession): Metric {
-  return {
-    title: 'In bed',
-    value: formatDuration(getInBedMin(session)),
-    caption: 'until you woke',
-  };
+  const title = getMetricLabel('efficiency');
+  if (efficiency === null) return { title, value: NO_VALUE, caption: 'not known' };
+  return { title, value: formatMetric('efficiency', efficiency), caption: 'of your time in bed' };
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  caption: { marginTop: 'auto' },
 });

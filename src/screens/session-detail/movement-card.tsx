@@ -1,55 +1,68 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import type { Epoch } from '../../domain/detection/epoch';
+import { getSleepOutcome } from '../../domain/history/history';
 import {
   binMovement,
+  findAwakenings,
   findUnknownIntervals,
-  type Interval,
   type MovementBin,
 } from '../../domain/history/movement';
 import type { CompletedSession } from '../../domain/sessions/session';
-
 import { getSessionZone } from '../../domain/time/session-zone';
 import type { Instant } from '../../domain/time/units';
 import { useSessionClock } from '../../hooks/use-session-clock';
 import { colors, COMPACT_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../theme';
-import { describeBin, describeMarks, summarizeMovement } from './describe-movement';
+import { describeBin, type Movement, summarizeMovement } from './describe-movement';
+import { MovementLegend } from './movement-legend';
 import { MovementPlot, PLOT_HEIGHT } from './movement-plot';
 import { TimeAxis } from './time-axis';
 
 const MIN_BAR_PITCH = 4;
+/** Below both platforms' scroll thresholds, so that a horizontal drag locks out scrolling. */
+const DRAG_THRESHOLD = 5;
 /** Past this fraction of the width, the onset label goes to the left of its line. */
 const MAX_LEADING_LABEL_FRACTION = 0.6;
 
 interface MovementCardProps {
   session: CompletedSession;
   epochs: Epoch[];
-  awakenings: Interval[];
 }
 
-export function MovementCard({ session, epochs, awakenings }: MovementCardProps): ReactElement {
+export function MovementCard({ session, epochs }: MovementCardProps): ReactElement {
   const clock = useSessionClock(getSessionZone(session));
   const width = useWindowDimensions().width - 2 * (SCREEN_MARGIN + spacing.lg);
   const [touchedBin, setTouchedBin] = useState<MovementBin | null>(null);
-  const movement = useMemo(
+  const movement = useMemo<Movement>(
     () => ({
       bins: binMovement(session, epochs, Math.floor(width / MIN_BAR_PITCH)),
       unknownIntervals: findUnknownIntervals(session, epochs),
-      awakenings,
+      awakenings:
+        session.type === 'night' && getSleepOutcome(session) === 'slept'
+          ? findAwakenings(session, epochs)
+          : null,
     }),
-    [awakenings, epochs, session, width],
+    [epochs, session, width],
   );
   const { startedAt, onsetAt, wokeAt } = session;
   const getX = (instant: Instant): number => ((instant - startedAt) / (wokeAt - startedAt)) * width;
-  const legend = describeMarks(movement).join('\n');
 
-  function selectBin({ nativeEvent }: GestureResponderEvent): void {
-    const x = Math.min(nativeEvent.locationX, width);
-    setTouchedBin(movement.bins.find((bin) => getX(bin.endedAt) >= x) ?? null);
+  function selectBin({ x }: { x: number }): void {
+    setTouchedBin(movement.bins.find((bin) => getX(bin.endedAt) >= Math.min(x, width)) ?? null);
   }
+
+  const drag = Gesture.Pan()
+    .withTestId('movement-chart')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onBegin(selectBin)
+    .onUpdate(selectBin)
+    .onFinalize(() => setTouchedBin(null));
 
   return (
     <Card>
@@ -69,18 +82,13 @@ export function MovementCard({ session, epochs, awakenings }: MovementCardProps)
           </Text>
         )}
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={summarizeMovement(session, movement, clock)}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={selectBin}
-        onResponderMove={selectBin}
-        onResponderRelease={() => setTouchedBin(null)}
-        onResponderTerminate={() => setTouchedBin(null)}
-      >
-        {/* `locationX` is relative to the touched view, so the children must not receive touches. */}
-        <View style={styles.chart}>
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View
+          accessible
+          role="img"
+          aria-label={summarizeMovement(session, movement, clock)}
+          style={styles.chart}
+        >
           <MovementPlot session={session} width={width} {...movement} />
           {onsetAt !== null && (
             <Text
@@ -107,12 +115,8 @@ export function MovementCard({ session, epochs, awakenings }: MovementCardProps)
           )}
           <TimeAxis session={session} width={width} />
         </View>
-      </View>
-      {legend !== '' && (
-        <Text aria-hidden variant="caption" color="tertiary">
-          {legend}
-        </Text>
-      )}
+      </GestureDetector>
+      <MovementLegend {...movement} />
     </Card>
   );
 }
@@ -125,7 +129,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   readout: { flexShrink: 1 },
-  chart: { gap: spacing.sm, pointerEvents: 'none' },
+  chart: { gap: spacing.sm },
   onsetLabel: { position: 'absolute', top: spacing.xs, paddingHorizontal: spacing.sm },
   cursor: { position: 'absolute', width: 1, height: PLOT_HEIGHT, backgroundColor: colors.primary },
 });

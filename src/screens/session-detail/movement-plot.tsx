@@ -1,10 +1,12 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
-import { memo, type ReactElement, useId } from 'react';
-import Svg, { Circle, Defs, Line, Pattern, Rect } from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import type { Interval, MovementBin } from '../../domain/history/movement';
 import type { CompletedSession } from '../../domain/sessions/session';
 import { colors } from '../../theme';
+import type { Movement } from './describe-movement';
+import { Hatch } from './hatch';
 
 export const PLOT_HEIGHT = 128;
 /** Leaves room above the bars for the "Fell asleep" label and the awakening marks. */
@@ -15,17 +17,13 @@ const BASELINE_Y = PLOT_HEIGHT - 4;
 const AWAKENING_Y = BASELINE_Y - MAX_BAR_HEIGHT - 5;
 const MAX_BAR_WIDTH = 6;
 const BAR_FILL_FRACTION = 0.62;
-const HATCH_PITCH = 6;
 /** In g: about the most that a phone at rest measures. */
 const RESTING_ACTIVITY = 0.01;
 /** In g. The scale reaches at least this, so that slight movement never fills the chart. */
 const MIN_PEAK_ACTIVITY = 0.2;
 
-interface MovementPlotProps {
+interface MovementPlotProps extends Movement {
   session: CompletedSession;
-  bins: MovementBin[];
-  unknownIntervals: Interval[];
-  awakenings: Interval[];
   width: number;
 }
 
@@ -37,7 +35,6 @@ export const MovementPlot = memo(function MovementPlot({
   awakenings,
   width,
 }: MovementPlotProps): ReactElement {
-  const hatchId = useId();
   const { startedAt, onsetAt, wokeAt } = session;
   const accent = colors[session.type];
   const getX = scaleLinear([startedAt, wokeAt], [0, width]);
@@ -48,17 +45,6 @@ export const MovementPlot = memo(function MovementPlot({
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      <Defs>
-        <Pattern
-          id={hatchId}
-          width={HATCH_PITCH}
-          height={HATCH_PITCH}
-          patternUnits="userSpaceOnUse"
-          patternTransform="rotate(45)"
-        >
-          <Rect width={1.5} height={HATCH_PITCH} fill={colors.outline} />
-        </Pattern>
-      </Defs>
       {onsetAt !== null && (
         <Rect
           x={getX(onsetAt)}
@@ -70,13 +56,12 @@ export const MovementPlot = memo(function MovementPlot({
         />
       )}
       {unknownIntervals.map((interval) => (
-        <Rect
+        <Hatch
           key={interval.startedAt}
           x={getX(interval.startedAt)}
           y={BASELINE_Y - MAX_BAR_HEIGHT}
           width={getX(interval.endedAt) - getX(interval.startedAt)}
           height={MAX_BAR_HEIGHT}
-          fill={`url(#${hatchId})`}
         />
       ))}
       {bins.map(
@@ -93,7 +78,7 @@ export const MovementPlot = memo(function MovementPlot({
             />
           ),
       )}
-      {awakenings.map((awakening) => (
+      {awakenings?.map((awakening) => (
         <Circle
           key={awakening.startedAt}
           cx={getCenterX(awakening)}

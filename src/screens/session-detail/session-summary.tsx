@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
-import { getSleepOutcome, type SessionDetail } from '../../domain/history/history';
-import { findAwakenings } from '../../domain/history/movement';
+import type { SessionDetail } from '../../domain/history/history';
 import { MetricCards } from './metric-cards';
 import { MovementCard } from './movement-card';
 import { RatingCard } from './rating-card';
@@ -20,13 +19,6 @@ export function SessionSummary({
   epochs,
   usualLatencyMin,
 }: SessionDetail): ReactElement {
-  const hasMovement = epochs.length > 0;
-  const shouldCountAwakenings =
-    session.type === 'night' && hasMovement && getSleepOutcome(session) === 'slept';
-  const awakenings = useMemo(
-    () => (shouldCountAwakenings ? findAwakenings(session, epochs) : []),
-    [epochs, session, shouldCountAwakenings],
-  );
   const openCorrection = (): void => router.navigate(`/sessions/${session.id}/edit`);
 
   return (
@@ -37,23 +29,19 @@ export function SessionSummary({
             When did you get up?
           </Text>
           <Text variant="secondary" color="secondary">
-            This night ended by itself after 16 hours. It stays out of Insights until you correct
-            its end.
+            This night ended by itself after 16 hours. It stays out of Insights until you set the
+            end time.
           </Text>
-          <Button label="Correct the end" variant="night" size="small" onPress={openCorrection} />
+          <Button label="Set the end time" variant="night" size="small" onPress={openCorrection} />
         </Card>
       )}
       <SleepHero session={session} />
-      {hasMovement ? (
-        <MovementCard session={session} epochs={epochs} awakenings={awakenings} />
+      {epochs.length > 0 ? (
+        <MovementCard session={session} epochs={epochs} />
       ) : (
         <UntrackedCard session={session} />
       )}
-      <MetricCards
-        session={session}
-        usualLatencyMin={usualLatencyMin}
-        awakenings={shouldCountAwakenings ? awakenings : null}
-      />
+      <MetricCards session={session} usualLatencyMin={usualLatencyMin} />
       <TimesCard session={session} onCorrect={openCorrection} />
       <RatingCard session={session} tags={tags} />
     </>

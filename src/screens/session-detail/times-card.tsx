@@ -4,7 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { explainAlarm, explainZone, joinSentences } from '../../domain/history/describe-session';
-import type { CompletedSession } from '../../domain/sessions/session';
+import { getSleepOutcome } from '../../domain/history/history';
+import { type CompletedSession, getInBedMin } from '../../domain/sessions/session';
+import { formatDuration } from '../../domain/time/format-duration';
 import { getSessionZone } from '../../domain/time/session-zone';
 import { useSessionClock } from '../../hooks/use-session-clock';
 import { useTimeFormat } from '../../hooks/use-time-format';
@@ -32,14 +34,19 @@ export function TimesCard({ session, onCorrect }: TimesCardProps): ReactElement 
     { label: 'Woke', instant: session.wokeAt },
     { label: 'Ended', instant: session.endedAt },
   ];
+  // Without a figure for sleep, the top of the screen already states the time in bed.
+  const title =
+    getSleepOutcome(session) === 'slept'
+      ? `${formatDuration(getInBedMin(session))} in bed`
+      : 'Times';
   const footnote = joinSentences([explainAlarm(session), explainZone(session)]);
 
   return (
     <Card>
       <CardHeader
-        title="Times"
+        title={title}
         accent={session.type}
-        action={{ label: 'Correct', accessibilityLabel: 'Correct times', onPress: onCorrect }}
+        action={{ label: 'Edit', accessibilityLabel: 'Edit times', onPress: onCorrect }}
       />
       <View style={styles.row}>
         {times.map(({ label, instant }) => (
