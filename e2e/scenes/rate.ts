@@ -6,6 +6,7 @@ export const scenes: Scene[] = [
   {
     name: 'nap',
     path: '/sessions/nap',
+    now: '2027-01-12T10:30',
     seed: {
       tagNames: ['sofa', 'eye mask', 'workout', LONG_TAG_NAME],
       sessions: [buildTrackedNap({ tagNames: ['coffee', 'noisy'] })],
@@ -28,6 +29,7 @@ export const scenes: Scene[] = [
   {
     name: 'night',
     path: '/rate/night',
+    now: '2027-01-12T06:35',
     seed: {
       sessions: [
         buildTrackedNight([

@@ -38,6 +38,8 @@ export const scenes: Scene[] = [
       await app.press(/^Start time/);
       await app.pickTime('02:30');
       await capture('error', { scrollTo: 'end' });
+      await app.press('Back');
+      await capture('discard');
     },
   },
 ];

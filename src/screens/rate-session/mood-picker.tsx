@@ -8,7 +8,8 @@ import { MOOD_NAMES } from '../../domain/history/describe-session';
 import { type Mood, MOODS } from '../../domain/sessions/session';
 import { type Accent, COMPACT_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../theme';
 
-const MAX_FACE_SIZE = 64;
+const MAX_FACE_SIZE = 68;
+const FACE_GAP = spacing.md;
 
 interface MoodPickerProps {
   value: Mood | null;
@@ -19,8 +20,8 @@ interface MoodPickerProps {
 
 export function MoodPicker({ value, onChange, accent }: MoodPickerProps): ReactElement {
   const { width } = useWindowDimensions();
-  const columnWidth = (width - 2 * SCREEN_MARGIN) / MOODS.length;
-  const faceSize = Math.min(MAX_FACE_SIZE, columnWidth - spacing.md);
+  const columnWidth = (width - 2 * SCREEN_MARGIN + FACE_GAP) / MOODS.length;
+  const faceSize = Math.min(MAX_FACE_SIZE, columnWidth - FACE_GAP);
   return (
     <View role="radiogroup" aria-label="Mood" style={styles.row}>
       {MOODS.map((mood) => {
@@ -44,6 +45,8 @@ export function MoodPicker({ value, onChange, accent }: MoodPickerProps): ReactE
             <Text
               variant="secondary"
               color={isSelected ? accent : 'secondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {MOOD_NAMES[mood]}
@@ -56,6 +59,7 @@ export function MoodPicker({ value, onChange, accent }: MoodPickerProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-  option: { alignItems: 'center', gap: spacing.xs },
+  // The margin aligns the outer faces, which are narrower than their columns, with the content.
+  row: { flexDirection: 'row', marginHorizontal: -FACE_GAP / 2 },
+  option: { flex: 1, alignItems: 'center', gap: spacing.xs },
 });

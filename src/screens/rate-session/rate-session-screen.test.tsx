@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { buildTrackedNap } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
@@ -56,6 +57,16 @@ test('a session whose end the database refused can be rated once writes succeed'
   expect(screen.getByRole('heading', { name: 'Felt great' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['10:30', 'How do you feel?', '20 min nap · asleep in 9 min'],
+  ['13:00', 'How did you feel?', 'Today · 20 min nap · asleep in 9 min'],
+])('at %s, a nap that ended at 10:29 asks %p', async (time, question, summary) => {
+  const seed = { sessions: [buildTrackedNap()] };
+  await renderApp({ path: '/rate/nap', now: `2027-01-12T${time}`, seed });
+  expect(screen.getByRole('heading', { name: question })).toBeOnTheScreen();
+  expect(screen.getByText(summary)).toBeOnTheScreen();
+});
+
 test('Skip leaves the mood null', async () => {
   const app = await openRating();
   await app.press('Good', 'radio');
@@ -89,6 +100,15 @@ test('a note of 281 characters shows an error and disables Save', async () => {
   await app.fill('Note', 'a'.repeat(281));
   expect(screen.getByRole('alert')).toHaveTextContent('Use 280 characters or fewer.');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('the keyboard scrolls the focused note into view', async () => {
+  const app = await openRating();
+  fireEvent(screen.getByLabelText('Note'), 'focus');
+  const event = { endCoordinates: { screenY: 500, height: 344 } };
+  await app.perform(() => DeviceEventEmitter.emit('keyboardDidShow', event));
+  await app.perform(() => DeviceEventEmitter.emit('keyboardDidHide', event));
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('a failed save shows a toast and keeps the note', async () => {

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '../../components/back-header';
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
+import { useIsKeyboardVisible } from '../../components/use-is-keyboard-visible';
 import { getValidationError } from '../../domain/get-validation-error';
-import { summarizeSession } from '../../domain/history/describe-session';
 import type { SessionDetail } from '../../domain/history/history';
 import { noteSchema } from '../../domain/history/rating';
 import { MAX_NOTE_LENGTH } from '../../domain/sessions/session';
@@ -18,8 +18,9 @@ import { useServices } from '../../hooks/use-services';
 import { spacing } from '../../theme';
 import { SessionLoader } from '../shared/session-loader';
 import { TagPicker } from '../shared/tag-picker';
+import { useDiscardGuard } from '../shared/use-discard-guard';
 import { MoodPicker } from './mood-picker';
-import { useDiscardGuard } from './use-discard-guard';
+import { RatingPrompt } from './rating-prompt';
 
 const VISIBLE_TAG_COUNT = 6;
 
@@ -44,15 +45,27 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
     },
   );
   const noteError = getValidationError(noteSchema, note);
-  const discardSheet = useDiscardGuard(!isSaved && note.trim() !== (session.note ?? '').trim());
+  const discardSheet = useDiscardGuard(
+    !isSaved && note.trim() !== (session.note ?? '').trim(),
+    'Discard your note?',
+  );
 
   // Navigates only after the render that switches the discard guard off.
   useEffect(() => {
     if (isSaved) router.dismissTo(`/sessions/${session.id}`);
   }, [isSaved, session.id]);
 
+  // iOS does not scroll to the focused field when the keyboard shrinks the scroll view.
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const isTypingNote = useIsKeyboardVisible() && isNoteFocused;
+  useEffect(() => {
+    if (isTypingNote) scrollViewRef.current?.scrollToEnd();
+  }, [isTypingNote]);
+
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       header={
         <Button
           label={isEditing ? 'Cancel' : 'Skip'}
@@ -72,14 +85,7 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
       }
       contentStyle={styles.content}
     >
-      <View style={styles.title}>
-        <Text variant="secondary" color={session.type}>
-          {summarizeSession(session)}
-        </Text>
-        <Text role="heading" variant="title">
-          {isEditing ? 'How did you feel?' : 'How do you feel?'}
-        </Text>
-      </View>
+      <RatingPrompt session={session} />
       <MoodPicker value={mood} onChange={setMood} accent={session.type} />
       <View style={styles.section}>
         <Text role="heading" variant="heading">
@@ -104,6 +110,8 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
           scrollEnabled={false}
           value={note}
           onChangeText={setNote}
+          onFocus={() => setIsNoteFocused(true)}
+          onBlur={() => setIsNoteFocused(false)}
           placeholder="Anything worth remembering?"
           suffix={`${countCodePoints(note)} / ${MAX_NOTE_LENGTH}`}
           error={noteError}
@@ -117,6 +125,5 @@ function RatingForm({ session, tags }: SessionDetail): ReactElement {
 const styles = StyleSheet.create({
   skipButton: { alignSelf: 'flex-end', justifyContent: 'flex-end' },
   content: { gap: spacing.xl },
-  title: { gap: spacing.xs },
   section: { gap: spacing.sm, paddingTop: spacing.sm },
 });

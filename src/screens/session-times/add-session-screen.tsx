@@ -28,6 +28,7 @@ export function AddSessionScreen(): ReactElement {
       type={type}
       zone="device"
       times={times}
+      hasChanges={pickedTimes !== null}
       onChange={setPickedTimes}
       saveTimes={() => history.addSession(type, times)}
       onSaved={(sessionId) => router.replace(`/sessions/${sessionId}`)}

@@ -19,7 +19,8 @@ function CorrectionForm({ session }: { session: CompletedSession }): ReactElemen
   const zone = getSessionZone(session);
   const { formatTime } = useSessionClock(zone);
   const { startedAt, onsetAt, endedAt } = session;
-  const [times, setTimes] = useState<SessionTimes>({ startedAt, onsetAt, endedAt });
+  const [recordedTimes] = useState<SessionTimes>({ startedAt, onsetAt, endedAt });
+  const [times, setTimes] = useState(recordedTimes);
   const { wokeAt } = correctSession(session, times, []);
   const footnote = joinSentences([
     wokeAt < times.endedAt &&
@@ -28,10 +29,11 @@ function CorrectionForm({ session }: { session: CompletedSession }): ReactElemen
   ]);
   return (
     <TimesForm
-      title="Correct times"
+      title="Edit times"
       type={session.type}
       zone={zone}
       times={times}
+      hasChanges={times !== recordedTimes}
       onChange={setTimes}
       saveTimes={() => history.correctTimes(session.id, times)}
       onSaved={navigateBack}

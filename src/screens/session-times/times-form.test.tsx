@@ -21,7 +21,7 @@ async function openCorrection(start, end, fields = {}) {
     now: '2027-08-01T12:00',
     seed: { sessions: [session] },
   });
-  await app.press('Correct times');
+  await app.press('Edit times');
   return app;
 }
 
@@ -40,6 +40,19 @@ describe('correcting a session', () => {
     await app.press('Save');
     expect(screen.getByLabelText('Started, 22:00')).toBeOnTheScreen();
     expect(screen.getByLabelText('8 h in bed')).toBeOnTheScreen();
+  });
+
+  test('asks before Back discards a changed time', async () => {
+    const app = await openCorrection('2027-07-28T22:30', '2027-07-29T07:30');
+    await setTime(app, 'Start time', '23:00');
+    await app.press('Back');
+    expect(screen.getByRole('heading', { name: 'Discard these times?' })).toBeOnTheScreen();
+  });
+
+  test('closes on Back when nothing changed', async () => {
+    const app = await openCorrection('2027-07-28T22:30', '2027-07-29T07:30');
+    await app.press('Back');
+    expect(app.getPathname()).toBe('/sessions/night');
   });
 
   describe('from another zone', () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { BackHeader } from '../../components/back-header';
 import { Button } from '../../components/button';
@@ -18,6 +18,7 @@ import { useNow } from '../../hooks/use-now';
 import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
 import { type SessionClock, useSessionClock } from '../../hooks/use-session-clock';
+import { useDiscardGuard } from '../shared/use-discard-guard';
 import { TimeFields } from './time-fields';
 
 interface TimesFormProps {
@@ -25,6 +26,7 @@ interface TimesFormProps {
   type: SessionType;
   zone: SessionZone;
   times: SessionTimes;
+  hasChanges: boolean;
   onChange: (times: SessionTimes) => void;
   saveTimes: () => Promise<SaveTimesResult>;
   onSaved: (sessionId: string) => void;
@@ -40,6 +42,7 @@ export function TimesForm({
   type,
   zone,
   times,
+  hasChanges,
   onChange,
   saveTimes,
   onSaved,
@@ -52,15 +55,22 @@ export function TimesForm({
   const [overlap, setOverlap] = useState<{ times: SessionTimes; otherSession: Session } | null>(
     null,
   );
-  const [isSaved, setIsSaved] = useState(false);
+  const [savedSessionId, setSavedSessionId] = useState<string | null>(null);
+  const isSaved = savedSessionId !== null;
   const { save, isSaving } = useSave(saveTimes, {
     onSuccess(result) {
       if (result.status === 'overlapping') setOverlap({ times, otherSession: result.otherSession });
-      if (result.status !== 'saved') return;
-      setIsSaved(true);
-      onSaved(result.sessionId);
+      if (result.status === 'saved') setSavedSessionId(result.sessionId);
     },
   });
+  const discardSheet = useDiscardGuard(hasChanges && !isSaved, 'Discard these times?');
+
+  // Navigates only after the render that switches the discard guard off.
+  const notifySaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (savedSessionId !== null) notifySaved(savedSessionId);
+  }, [savedSessionId]);
+
   // `useNow` rounds down, which would put a session that has just ended in the future.
   const now = Math.max(useNow(), services.clock.getNow());
   const error = getSessionTimesError(times, now);
@@ -102,6 +112,7 @@ export function TimesForm({
           {footnote}
         </Text>
       ) : null}
+      {discardSheet}
     </Screen>
   );
 }

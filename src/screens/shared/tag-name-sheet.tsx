@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '../../components/button';
-import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Sheet } from '../../components/sheet';
 import { TextField } from '../../components/text-field';
+import { useIsKeyboardVisible } from '../../components/use-is-keyboard-visible';
 import { getValidationError } from '../../domain/get-validation-error';
 import { normalizeTagName, tagNameSchema } from '../../domain/tags/tag';
 import type { Accent } from '../../theme';
+import { DiscardSheet } from './discard-sheet';
 
 interface TagNameSheetProps {
   title: string;
@@ -22,6 +23,7 @@ interface TagNameSheetProps {
   onClose: () => void;
   /** Renders below the field, given the text typed so far. */
   renderContent?: (text: string, clearText: () => void) => ReactNode;
+  /** Hidden while the keyboard is open, which leaves a small screen room for the field. */
   secondaryAction?: ReactNode;
 }
 
@@ -29,7 +31,7 @@ interface TagNameSheetProps {
 export function TagNameSheet({
   title,
   initialName = '',
-  placeholder = 'coffee, eye mask, late shift…',
+  placeholder = 'Such as coffee',
   shouldFocus = true,
   accent = 'nap',
   submitLabel,
@@ -39,6 +41,7 @@ export function TagNameSheet({
   renderContent,
   secondaryAction,
 }: TagNameSheetProps): ReactElement {
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -64,7 +67,7 @@ export function TagNameSheet({
         footer={
           <>
             <Button {...action} variant={accent === 'night' ? 'night' : 'primary'} />
-            {secondaryAction}
+            {!isKeyboardVisible && secondaryAction}
           </>
         }
       >
@@ -81,13 +84,10 @@ export function TagNameSheet({
         />
         {renderContent?.(text, () => setText(''))}
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isVisible={isConfirmingDiscard}
         title="Discard this name?"
-        message="What you typed hasn't been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Chip, ChipGroup } from '../../components/chip';
-import { searchTags, selectVisibleTags, type Tag } from '../../domain/tags/tag';
+import { searchTags, selectVisibleTags, sortTagsByName, type Tag } from '../../domain/tags/tag';
 import { formatCount } from '../../domain/time/format-duration';
 import { useSave } from '../../hooks/use-save';
 import { useServices } from '../../hooks/use-services';
@@ -15,6 +15,11 @@ interface TagPickerProps {
   accent?: Accent;
   /** The number of tags shown without opening the sheet, unless more are selected. */
   visibleTagCount?: number;
+}
+
+interface ChipOptions {
+  maxWidth?: '100%';
+  onToggle?: () => void;
 }
 
 /** The selected and the most used tags as chips. A sheet finds any other tag or creates one. */
@@ -36,14 +41,16 @@ export function TagPicker({
   });
   const visibleTags = selectVisibleTags(tags, selectedTagIds, visibleTagCount);
   const hiddenTagCount = tags.length - visibleTags.length;
+  const hasTags = tags.length > 0;
 
-  function renderChip({ id, name }: Tag, onToggle?: () => void): ReactElement {
+  function renderChip({ id, name }: Tag, { maxWidth, onToggle }: ChipOptions = {}): ReactElement {
     const isSelected = selectedTagIds.includes(id);
     const otherTagIds = selectedTagIds.filter((selectedId) => selectedId !== id);
     return (
       <Chip
         key={id}
         label={name}
+        maxWidth={maxWidth}
         accent={accent}
         isSelected={isSelected}
         onPress={() => {
@@ -64,19 +71,28 @@ export function TagPicker({
           onPress={() => setSheetMode('browse')}
         />
       )}
-      <Chip label="+ Tag" accessibilityLabel="New tag" onPress={() => setSheetMode('create')} />
+      <Chip
+        label={hasTags ? '+ Tag' : '+ Add a tag, like coffee'}
+        maxWidth="100%"
+        accessibilityLabel="New tag"
+        onPress={() => setSheetMode('create')}
+      />
       {sheetMode && (
         <TagNameSheet
           title={sheetMode === 'create' ? 'New tag' : 'Tags'}
-          placeholder={tags.length > 0 ? 'Find a tag or type a new one' : undefined}
+          placeholder={hasTags ? 'Find or add a tag' : undefined}
           shouldFocus={sheetMode === 'create'}
           accent={accent}
           submitLabel="Add tag"
           onSubmit={addTag}
-          onDone={closeSheet}
+          onDone={hasTags ? closeSheet : undefined}
           onClose={closeSheet}
           renderContent={(text, clearText) => (
-            <ChipGroup>{searchTags(tags, text).map((tag) => renderChip(tag, clearText))}</ChipGroup>
+            <ChipGroup>
+              {sortTagsByName(searchTags(tags, text)).map((tag) =>
+                renderChip(tag, { maxWidth: '100%', onToggle: clearText }),
+              )}
+            </ChipGroup>
           )}
         />
       )}
