@@ -15,6 +15,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'unavailable',
+    path: '/settings/about',
+    async run(app, capture) {
+      await app.setOptions({ databaseFault: 'unavailable' });
+      await app.press('Back');
+      await app.press('Settings');
+      await app.press('Tags');
+      await capture('error');
+      await app.setOptions({ databaseFault: 'stalled' });
+      await app.press('Try again');
+      await capture('loading');
+    },
+  },
+  {
     name: 'month',
     path: '/settings/tags',
     seed: { sampleData: { dayCount: 30, epochDayCount: 0 } },

@@ -52,7 +52,7 @@ const TOPICS_BY_SECTION: Record<string, Topic[]> = {
     {
       icon: 'moon',
       title: "Stillness isn't always sleep",
-      text: "Lying still awake, or a phone on the nightstand, looks like sleep, and the alarm comes early. Tap “I'm awake” to start over.",
+      text: `Lying still awake, or a phone on the nightstand, looks like sleep, and the alarm comes early. Tap "I'm awake" to start over.`,
     },
     {
       icon: 'vibrate',
@@ -73,7 +73,7 @@ export function AboutScreen(): ReactElement {
     <Screen header={<BackHeader title="Privacy and detection" />}>
       <View style={styles.hero}>
         <SunriseIllustration />
-        <Text variant="subtitle" align="center">
+        <Text role="heading" variant="subtitle" align="center">
           Your sleep is your business
         </Text>
       </View>

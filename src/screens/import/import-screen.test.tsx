@@ -38,7 +38,7 @@ test("a preview shows the file's source, count and dates", async () => {
   await chooseFile(THREE_NIGHTS_CSV);
   expect(screen.getByText('CSV from Sleep Cycle')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '3 sessions to add' })).toBeOnTheScreen();
-  expect(screen.getByText('Tue 5 Jan – Thu 7 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('From Tue 5 Jan to Thu 7 Jan')).toBeOnTheScreen();
 });
 
 test("a backup's preview counts each kind of record", async () => {

@@ -46,7 +46,7 @@ export function ImportSummary({ report, isSaved }: ImportSummaryProps): ReactEle
         </Text>
         <Numeral role="heading" text={headline} size={72} unitSize={22} />
         <Text color="secondary">
-          {formatDateRange(plan.sessions.added, now) || describeNoSessions(report)}
+          {formatDateRange(plan.sessions.added, now) ?? describeNoSessions(report)}
         </Text>
       </View>
       {(addedLines.length > 0 || hasSettings) && (

@@ -74,10 +74,11 @@ export function listOmittedLines({ content, plan }: ImportReport, now: Instant):
 }
 
 /** The days of the first and last of `sessions`, which are ordered oldest first. */
-export function formatDateRange(sessions: BackupSession[], now: Instant): string {
+export function formatDateRange(sessions: BackupSession[], now: Instant): string | null {
+  if (sessions.length === 0) return null;
   const boundarySessions = [...sessions.slice(0, 1), ...sessions.slice(-1)];
   const dates = boundarySessions.map((session) => formatSessionDate(session, now));
-  return [...new Set(dates)].join(' – ');
+  return `From ${[...new Set(dates)].join(' to ')}`;
 }
 
 function formatSessionDate({ endedAt, utcOffsetMin }: BackupSession, now: Instant): string {

@@ -32,8 +32,8 @@ export function CutoffRow(): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         <Text color="secondary">
-          Sets “Wake me by” for each nap, this long after you tap Start. You&apos;re woken by then,
-          asleep or not.
+          Sets &quot;Wake me by&quot; for each nap, this long after you tap Start. You&apos;re woken
+          by then, asleep or not.
         </Text>
         <RowGroup role="radiogroup" aria-label="Default cutoff">
           {CUTOFF_OPTIONS_MIN.map((cutoffMin) => (

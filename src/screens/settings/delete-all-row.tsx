@@ -28,7 +28,7 @@ export function DeleteAllRow(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Delete all data?"
-        message="Every session, tag, alarm and setting is erased from this phone. Only a backup that you exported can bring them back."
+        message="Every session, tag, alarm and setting will be erased from this phone. Only a backup that you exported can bring them back."
         confirmLabel="Delete all"
         isLoading={isSaving}
         onConfirm={() => deleteAllData()}

@@ -22,7 +22,7 @@ export function TestAlarmRow(): ReactElement {
       <ListRow
         icon="bell"
         title="Test alarm"
-        subtitle="Rings in 10 seconds, so you can hear it with your phone locked"
+        subtitle="Hear it with your phone locked"
         onPress={() => startTest({ shouldIgnoreBlock: false })}
       />
       {testAlarmAt !== null && (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildTrackedNap, buildTrackedNight } from '../../../test/fixtures/seed-sessions';
 import { renderApp } from '../../../test/render-app';
@@ -22,6 +23,22 @@ test('the empty state creates the first tag', async () => {
   await app.press('Create a tag');
   await app.fill('Tag name', 'sofa');
   await app.press('Add tag');
+  expect(screen.getByRole('button', { name: 'sofa, Not used yet' })).toBeOnTheScreen();
+});
+
+test('a slow database shows the loading state', async () => {
+  const app = await renderApp({ path: '/settings/about' });
+  app.phone.sqlite.gate = new Promise(() => {});
+  await app.perform(() => router.navigate('/settings/tags'));
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('"Try again" loads the tags after a failed read', async () => {
+  const app = await renderApp({ path: '/settings/about', seed: { tagNames: ['sofa'] } });
+  app.phone.sqlite.isUnavailable = true;
+  await app.perform(() => router.navigate('/settings/tags'));
+  app.phone.sqlite.isUnavailable = false;
+  await app.press('Try again');
   expect(screen.getByRole('button', { name: 'sofa, Not used yet' })).toBeOnTheScreen();
 });
 

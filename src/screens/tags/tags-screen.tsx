@@ -1,12 +1,12 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { BackHeader } from '../../components/back-header';
-import { Card, Divider } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { ErrorState } from '../../components/error-state';
 import { IconButton } from '../../components/icon-button';
 import { ListRow } from '../../components/list-row';
 import { LoadingState } from '../../components/loading-state';
+import { RowGroup } from '../../components/row-group';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { sortTagsByName, type TagWithUsage } from '../../domain/tags/tag';
@@ -46,22 +46,20 @@ export function TagsScreen(): ReactElement {
     return (
       <>
         <Text variant="secondary" color="secondary">
-          Tap a tag to rename or delete it. To merge two, give one the other’s name.
+          Tap a tag to rename or delete it. To merge two, give one the other&apos;s name.
         </Text>
-        <Card isList>
-          {sortTagsByName(tags).map((tag, index) => (
-            <Fragment key={tag.id}>
-              {index > 0 && <Divider />}
-              <ListRow
-                title={tag.name}
-                subtitle={
-                  tag.sessionCount === 0 ? 'Not used yet' : formatCount(tag.sessionCount, 'session')
-                }
-                onPress={() => setEditedTag(tag)}
-              />
-            </Fragment>
+        <RowGroup>
+          {sortTagsByName(tags).map((tag) => (
+            <ListRow
+              key={tag.id}
+              title={tag.name}
+              subtitle={
+                tag.sessionCount === 0 ? 'Not used yet' : formatCount(tag.sessionCount, 'session')
+              }
+              onPress={() => setEditedTag(tag)}
+            />
           ))}
-        </Card>
+        </RowGroup>
       </>
     );
   }
