@@ -1,5 +1,6 @@
 import { setBrightnessAsync } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 import { createIosDisplay } from './display.ios';
 import { createFileTextStore } from './file-text-store';
@@ -18,8 +19,15 @@ jest.mock('expo-keep-awake', () => ({
 
 const brightnessStore = createFileTextStore('brightness');
 const display = createIosDisplay(brightnessStore);
+const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+function changeAppState(state) {
+  AppState.currentState = state;
+  return handleAppStateChange(state);
+}
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   jest.clearAllMocks();
   brightnessStore.clear();
   mockBrightness = 0.6;
@@ -68,4 +76,32 @@ test('the brightness is restored only once', async () => {
   await display.setMode('normal');
 
   expect(setBrightnessAsync).not.toHaveBeenCalled();
+});
+
+test('the brightness is restored when the app becomes inactive', async () => {
+  await display.setMode('dimmed');
+
+  await changeAppState('inactive');
+
+  expect(mockBrightness).toBe(0.6);
+});
+
+test('the screen is dimmed again when the app becomes active', async () => {
+  await display.setMode('dimmed');
+  await changeAppState('inactive');
+
+  await changeAppState('active');
+
+  expect(mockBrightness).toBe(0.01);
+});
+
+test('a restore that iOS ignored in the background is repeated in the foreground', async () => {
+  await display.setMode('dimmed');
+  AppState.currentState = 'background';
+  setBrightnessAsync.mockResolvedValueOnce();
+  await display.setMode('normal');
+
+  await changeAppState('active');
+
+  expect(mockBrightness).toBe(0.6);
 });
