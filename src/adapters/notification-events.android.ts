@@ -6,6 +6,8 @@ export function registerAndroidNotificationHandler(handleEvent: NotificationEven
   async function forwardEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.DELIVERED) {
       await handleEvent('delivered');
+    } else if (type === EventType.DISMISSED) {
+      await handleEvent('dismissed');
     } else if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
       await handleEvent(getPressEvent(detail.pressAction?.id));
     }

@@ -5,8 +5,12 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 /** OS settings, other than the notification permission, that can mute or delay an alarm. */
 export type SchedulerRestriction = 'channelBlocked' | 'inexactAlarms';
 
-/** What the OS reports about an alarm notification. `opened` is a tap on its body. */
-export type NotificationEvent = 'delivered' | 'opened' | 'stopPressed' | 'snoozePressed';
+/**
+ * What the OS reports about an alarm notification. `opened` is a tap on its body. `dismissed`
+ * (Android only) is a swipe or its timeout.
+ */
+export type NotificationEvent =
+  'delivered' | 'dismissed' | 'opened' | 'stopPressed' | 'snoozePressed';
 
 /** The OS's store of alarm notifications, which outlives the app's process. */
 export interface AlarmScheduler {

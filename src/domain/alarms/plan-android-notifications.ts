@@ -6,13 +6,15 @@ import { createNotification } from './create-notification';
 import { type AlarmSources, listRings, type Ring } from './ring';
 import { getSoundDelayMs, type SoundSettings } from './ring-sound';
 
-/** Opening the notification shade ends a looping sound; each follow-up starts it again. */
-const FOLLOW_UP_COUNT = 3;
-const FOLLOW_UP_INTERVAL_MS = MINUTE_MS;
+/**
+ * When the full-volume loop starts, after the ramp. Opening the notification shade ends a loop, and
+ * so does the sound of any other notification; each follow-up starts it again.
+ */
+const LOOP_OFFSETS_MIN = [0, 1, 2, 3, 6, 10];
 
 /**
  * A one-off series for the next ring of each source, and repeating triggers for every later
- * occurrence. At most 12 per alarm, which keeps 30 alarms below Android's limit of 500.
+ * occurrence. At most 14 per alarm, which keeps 30 alarms below Android's limit of 500.
  */
 export function planAndroidNotifications(
   sources: AlarmSources,
@@ -30,8 +32,8 @@ function planSeries(ring: Ring, settings: SoundSettings): AlarmNotification[] {
   const steps: { offsetMs: number; tone: NotificationTone }[] = [];
   if (soundOffsetMs > 0) steps.push({ offsetMs: 0, tone: 'vibration' });
   if (settings.rampSec > 0) steps.push({ offsetMs: soundOffsetMs, tone: 'fadeIn' });
-  for (let index = 0; index <= FOLLOW_UP_COUNT; index += 1) {
-    steps.push({ offsetMs: loopOffsetMs + index * FOLLOW_UP_INTERVAL_MS, tone: 'full' });
+  for (const offsetMin of LOOP_OFFSETS_MIN) {
+    steps.push({ offsetMs: loopOffsetMs + offsetMin * MINUTE_MS, tone: 'full' });
   }
   return steps.map(({ offsetMs, tone }, index) => ({
     ...createNotification(ring, index, offsetMs, settings),

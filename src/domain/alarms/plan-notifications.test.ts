@@ -26,8 +26,16 @@ describe('Android', () => {
       ({ fireAt, tone }) => `${(fireAt - parseInstant('07:00')) / SECOND_MS} ${tone}`,
     );
 
-  test('a ring fades in, loops, and follows up each minute', () => {
-    expect(describeSeries()).toEqual(['0 fadeIn', '30 full', '90 full', '150 full', '210 full']);
+  test('a ring fades in, loops, and follows up for 10 min', () => {
+    expect(describeSeries()).toEqual([
+      '0 fadeIn',
+      '30 full',
+      '90 full',
+      '150 full',
+      '210 full',
+      '390 full',
+      '630 full',
+    ]);
   });
 
   test('without a ramp, a ring starts at full volume', () => {
@@ -60,7 +68,7 @@ describe('Android', () => {
   });
 
   test('30 alarms stay below the limit of 500 triggers', () => {
-    expect(plan({ alarms: createThirtyAlarms() }, { isQuietWakeEnabled: true })).toHaveLength(360);
+    expect(plan({ alarms: createThirtyAlarms() }, { isQuietWakeEnabled: true })).toHaveLength(420);
   });
 
   test('only a night offers Snooze', () => {
