@@ -15,6 +15,7 @@ import {
 } from './src/adapters/platform-adapters';
 import { sqlite } from './src/adapters/sqlite';
 import { systemClock } from './src/adapters/system-clock';
+import { createTimeZone } from './src/adapters/time-zone';
 import { App } from './src/app';
 import { createServices } from './src/services/create-services';
 
@@ -30,6 +31,7 @@ const services = createServices({
   motionSensor: createAccelerometer(systemClock),
   player: createAlarmPlayer(),
   sqlite,
+  timeZone: createTimeZone(),
 });
 
 // At module scope, because the OS runs both without mounting a view.

@@ -7,6 +7,7 @@ import type { ForegroundService } from '../../src/ports/foreground-service';
 import type { HapticFeedback, Haptics } from '../../src/ports/haptics';
 import type { Locale, LocalePreferences } from '../../src/ports/locale';
 import type { TextStore } from '../../src/ports/text-store';
+import type { TimeZone } from '../../src/ports/time-zone';
 
 /** The ports whose fakes only hold a value that a test sets or reads. */
 export interface FakeDevice {
@@ -24,6 +25,7 @@ export interface FakeDevice {
     sound: { soundId: SoundId; volume: number } | null;
     isVibrating: boolean;
   };
+  timeZone: TimeZone & { hasChanged: boolean; reloadCount: number };
 }
 
 export function createFakeDevice(): FakeDevice {
@@ -57,6 +59,12 @@ export function createFakeDevice(): FakeDevice {
       stopSound: () => void (device.player.sound = null),
       startVibration: () => void (device.player.isVibrating = true),
       stopVibration: () => void (device.player.isVibrating = false),
+    },
+    timeZone: {
+      hasChanged: false,
+      reloadCount: 0,
+      isStale: () => device.timeZone.hasChanged,
+      reloadApp: async () => void (device.timeZone.reloadCount += 1),
     },
   };
   return device;

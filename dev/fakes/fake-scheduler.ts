@@ -24,6 +24,8 @@ export interface FakeScheduler extends AlarmScheduler {
   peakPendingCount: number;
   /** Soonest first. */
   listPending(): AlarmNotification[];
+  /** The ids that `listDisplayedIds` resolves to. */
+  listDisplayed(): string[];
   /** Every delivery so far, oldest first, with `fireAt` as the time of delivery. */
   listDelivered(): AlarmNotification[];
   /** Applies `changeZone`. As on iOS, `localTime` triggers keep their local time. */
@@ -94,17 +96,21 @@ export function createFakeScheduler(clock: Clock, platform: AlarmPlatform): Fake
       deliverDue();
       pending.delete(id);
     },
-    async listDisplayedIds() {
+    listDisplayedIds: async () => scheduler.listDisplayed(),
+    async dismiss(id) {
       deliverDue();
-      return [...expiryById]
-        .filter(([, expiresAt]) => expiresAt > clock.getNow())
-        .map(([id]) => id);
+      expiryById.delete(id);
     },
-    dismiss: async (id) => void expiryById.delete(id),
 
     listPending() {
       deliverDue();
       return sortPending();
+    },
+    listDisplayed() {
+      deliverDue();
+      return [...expiryById]
+        .filter(([, expiresAt]) => expiresAt > clock.getNow())
+        .map(([id]) => id);
     },
     listDelivered() {
       deliverDue();

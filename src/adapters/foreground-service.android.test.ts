@@ -43,6 +43,16 @@ test('a stopped service can be started again', async () => {
   expect(BackgroundService.start).toHaveBeenCalledTimes(2);
 });
 
+test('isRunning is true only between start and stop', async () => {
+  const service = createAndroidForegroundService();
+  await service.start();
+  const wasRunning = service.isRunning;
+
+  await service.stop();
+
+  expect([wasRunning, service.isRunning]).toEqual([true, false]);
+});
+
 test('a refused start can be retried', async () => {
   const service = createAndroidForegroundService();
   BackgroundService.start.mockRejectedValueOnce(new Error('Start not allowed'));

@@ -13,6 +13,9 @@ export function createAndroidForegroundService(): ForegroundService {
   let isStarted = false;
 
   return {
+    get isRunning() {
+      return isStarted;
+    },
     async start() {
       if (isStarted) return;
       isStarted = true;

@@ -12,7 +12,7 @@ export function createPlatformAdapters(clock: Clock): PlatformAdapters {
     dateTimePicker: iosDateTimePicker,
     display: createIosDisplay(createFileTextStore('brightness')),
     // iOS has no equivalent: it suspends the app when the phone is locked.
-    foregroundService: { start: async () => {}, stop: async () => {} },
+    foregroundService: { isRunning: false, start: async () => {}, stop: async () => {} },
     scheduler: createIosScheduler(clock),
   };
 }

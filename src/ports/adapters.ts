@@ -12,6 +12,7 @@ import type { Locale } from './locale';
 import type { MotionSensor } from './motion-sensor';
 import type { Sqlite } from './sqlite';
 import type { TextStore } from './text-store';
+import type { TimeZone } from './time-zone';
 
 /** One implementation of each port. An entry point passes it to `createServices`. */
 export interface Adapters {
@@ -30,4 +31,5 @@ export interface Adapters {
   player: AlarmPlayer;
   scheduler: AlarmScheduler;
   sqlite: Sqlite;
+  timeZone: TimeZone;
 }

@@ -5,5 +5,6 @@
 export type DisplayMode = 'normal' | 'awake' | 'dimmed';
 
 export interface Display {
+  /** Concurrent calls are applied in order. */
   setMode(mode: DisplayMode): Promise<void>;
 }

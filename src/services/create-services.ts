@@ -2,6 +2,7 @@ import type { AlarmPlatform } from '../domain/alarms/alarm-notification';
 import type { Adapters } from '../ports/adapters';
 import { type AlarmService, createAlarmService } from './alarm-service';
 import { type BulkWriteService, createBulkWriteService } from './bulk-write-service';
+import { createDeviceService } from './device-service';
 import { createHistoryService, type HistoryService } from './history-service';
 import { createExportService, type ExportService } from './export-service';
 import { createImportService, type ImportService } from './import-service';
@@ -15,7 +16,6 @@ import { createSessionService, type SessionService } from './session-service';
 import { createSettingsService, type SettingsService } from './settings-service';
 import { createSoundService, type SoundService } from './sound-service';
 import { createStorage, type Storage } from './storage';
-import { syncDevice } from './sync-device';
 import { createTagService, type TagService } from './tag-service';
 
 export interface Services
@@ -50,7 +50,7 @@ export function createServices(adapters: Adapters): Services {
   const dependencies = { ...adapters, readiness, runtime, storage };
   const ringing = createRingingService(dependencies);
   const bulkWrites = createBulkWriteService(dependencies);
-  syncDevice(adapters, runtime);
+  const device = createDeviceService(dependencies);
 
   return {
     ...createLaunchService({ ...dependencies, ringing }),
@@ -69,7 +69,7 @@ export function createServices(adapters: Adapters): Services {
     imports: createImportService({ ...dependencies, bulkWrites }),
     history: createHistoryService(dependencies),
     insights: createInsightService(dependencies),
-    placement: createPlacementService(dependencies),
+    placement: createPlacementService({ ...dependencies, device }),
     readiness,
     ringing,
     session: createSessionService(dependencies),

@@ -144,6 +144,22 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
       ...phone.scheduler.listPending(),
     ]).toEqual([]);
   });
+
+  test('Snooze leaves the alarm ringing when the database fails to open', async () => {
+    const { phone, services } = await launchApp({ platform });
+    await services.session.start(createNightSetup({ wakeTargetAt: parseInstant('13:05') }));
+    await phone.advanceMinutes(5);
+    phone.sqlite.isUnavailable = true;
+    await phone.startProcess().handleNotificationEvent('snoozePressed');
+    expect(await phone.scheduler.listDisplayedIds()).toHaveLength(1);
+  });
+
+  test('a delivery event leaves the alarm ringing when the database fails to open', async () => {
+    const phone = await killNap(20);
+    phone.sqlite.isUnavailable = true;
+    await phone.startProcess().handleNotificationEvent('delivered');
+    expect(await phone.scheduler.listDisplayedIds()).toHaveLength(1);
+  });
 });
 
 test('detection continues after Android unregisters the sensor in the background', async () => {
@@ -186,4 +202,13 @@ test('on iOS, alarms an hour apart both keep their local times after a change of
   phone.scheduler.followZoneChange(() => setTimeZone('Europe/London'));
   await services.runBackgroundTask();
   expect(phone.scheduler.listPending()[0].fireAt).toBe(parseInstant('2027-01-13T06:00Z'));
+});
+
+test('on Android, the timeout of an unanswered ring prepares the ramp of the next', async () => {
+  const { phone, services } = await launchApp({ platform: 'android' });
+  await services.alarms.save(createAlarmDraft({ hour: 14, repeatDays: EVERY_DAY }));
+  phone.kill();
+  await phone.advanceMinutes(75);
+  await phone.startProcess().handleNotificationEvent('dismissed');
+  expect(phone.scheduler.listPending()[0].tone).toBe('fadeIn');
 });

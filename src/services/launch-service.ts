@@ -10,6 +10,7 @@ export interface LaunchService {
    * data or alarms, when the database cannot be opened; calling it again retries.
    */
   open(): Promise<{ isSessionResumed: boolean }>;
+  /** Never rejects, because Android finishes a headless task only when its promise resolves. */
   handleNotificationEvent(event: NotificationEvent): Promise<void>;
   runBackgroundTask(): Promise<void>;
 }
@@ -36,6 +37,12 @@ export function createLaunchService({ lifecycle, ringing, runtime }: Dependencie
     await runtime.refresh();
   }
 
+  function dispatchEvent(event: NotificationEvent): Promise<void> {
+    if (event === 'stopPressed') return ringing.stop();
+    if (event === 'snoozePressed') return ringing.snooze();
+    return refresh();
+  }
+
   return {
     async open() {
       await runtime.load();
@@ -46,11 +53,8 @@ export function createLaunchService({ lifecycle, ringing, runtime }: Dependencie
       hasOpened = true;
       return { isSessionResumed };
     },
-    handleNotificationEvent(event) {
-      if (event === 'stopPressed') return ringing.stop();
-      if (event === 'snoozePressed') return ringing.snooze();
-      return refresh();
-    },
+    // After a failure the OS keeps ringing, and the next launch shows the recovery screen.
+    handleNotificationEvent: (event) => dispatchEvent(event).catch(() => {}),
     runBackgroundTask: refresh,
   };
 }

@@ -7,6 +7,7 @@ import {
   type PlacementPhase,
 } from '../domain/placement/placement-schedule';
 import type { Adapters } from '../ports/adapters';
+import type { DeviceService } from './device-service';
 import type { Runtime } from './runtime/runtime';
 
 export type PlacementProgress =
@@ -20,22 +21,20 @@ export interface PlacementService {
   startTest(onProgress: (progress: PlacementProgress) => void): () => void;
 }
 
-interface Dependencies extends Pick<
-  Adapters,
-  'clock' | 'display' | 'lifecycle' | 'motionSensor' | 'player'
-> {
+interface Dependencies extends Pick<Adapters, 'clock' | 'lifecycle' | 'motionSensor' | 'player'> {
+  device: DeviceService;
   runtime: Runtime;
 }
 
 export function createPlacementService({
   clock,
-  display,
+  device,
   lifecycle,
   motionSensor,
   player,
   runtime,
 }: Dependencies): PlacementService {
-  /** A ringing alarm owns the player and the display. */
+  /** A ringing alarm owns the player. */
   const isRinging = (): boolean => runtime.getState().ring !== null;
 
   function playCue(): void {
@@ -43,11 +42,6 @@ export function createPlacementService({
     clock.setTimer(() => {
       if (!isRinging()) player.stopVibration();
     }, CUE_MS);
-  }
-
-  function setScreenAwake(isAwake: boolean): void {
-    // If this fails and the phone locks, the test reports an interruption.
-    if (!isRinging()) display.setMode(isAwake ? 'awake' : 'normal').catch(() => {});
   }
 
   function startTest(onProgress: (progress: PlacementProgress) => void): () => void {
@@ -88,9 +82,8 @@ export function createPlacementService({
       clock.setTimer(complete, turning.endedAt - startedAt),
       lifecycle.subscribe(checkInterruption),
       runtime.stateActor.subscribe(checkInterruption).unsubscribe,
-      () => setScreenAwake(false),
+      device.keepScreenAwake(),
     ];
-    setScreenAwake(true);
     onProgress({ status: 'running', phase: preparing });
     return stop;
   }

@@ -9,7 +9,10 @@ const TEST_ALARM_DELAY_MS = 10 * SECOND_MS;
 export interface RingingService {
   /** Stops everything that is ringing, even when the database cannot be opened. */
   stop(): Promise<void>;
-  /** Snoozes a ringing night, and stops whatever rings with it. */
+  /**
+   * Snoozes a ringing night, and stops whatever rings with it. Rejects, and leaves it ringing, when
+   * the database cannot be opened.
+   */
   snooze(): Promise<void>;
   /** Rings through the OS after `TEST_ALARM_DELAY_MS`. */
   startTestAlarm(options?: BlockOptions): Promise<'scheduled' | 'blocked'>;
@@ -23,11 +26,7 @@ interface Dependencies {
 
 export function createRingingService({ readiness, runtime }: Dependencies): RingingService {
   async function endRing(sessionEvent: SessionEvent): Promise<void> {
-    try {
-      await runtime.load();
-    } catch {
-      return runtime.silenceAlarms();
-    }
+    await runtime.load();
     await runtime.update(({ alarms, testAlarmAt, ring }, now) => ({
       sessionEvent,
       state: {
@@ -42,7 +41,7 @@ export function createRingingService({ readiness, runtime }: Dependencies): Ring
   }
 
   return {
-    stop: () => endRing({ type: 'alarm.stopped' }),
+    stop: () => endRing({ type: 'alarm.stopped' }).catch(runtime.silenceAlarms),
     snooze: () => endRing({ type: 'alarm.snoozed' }),
     async startTestAlarm({ shouldIgnoreBlock = false } = {}) {
       if (!shouldIgnoreBlock && !(await readiness.requestPermission())) return 'blocked';

@@ -1,4 +1,5 @@
 import { createAlarmDraft } from '../../test/fixtures/alarms';
+import { createNapSetup } from '../../test/fixtures/session-setups';
 import { launchApp } from '../../test/launch-app';
 
 /** Returns at the instant at which an alarm begins to ring. */
@@ -8,6 +9,10 @@ async function ringAlarm(platform, prepare = async (_app) => {}) {
   await app.services.alarms.save(createAlarmDraft({ hour: 13, minute: 1 }));
   await app.phone.advanceMinutes(1);
   return app;
+}
+
+async function denyNotifications({ phone }) {
+  phone.scheduler.permission = 'denied';
 }
 
 test('on iOS the volume rises to full over the ramp', async () => {
@@ -58,10 +63,24 @@ test('on Android the player joins the notification after 60 s', async () => {
 });
 
 test('on Android the player rings at once when notifications are denied', async () => {
-  const { phone } = await ringAlarm(
-    'android',
-    async ({ phone }) => (phone.scheduler.permission = 'denied'),
-  );
+  const { phone } = await ringAlarm('android', denyNotifications);
+  await phone.advance(500);
+  expect(phone.player.sound).not.toBeNull();
+});
+
+test('the player stops in the background, where no timer would end it', async () => {
+  const { phone } = await ringAlarm('android', denyNotifications);
+  await phone.advance(500);
+  phone.lifecycle.setInForeground(false);
+  expect(phone.player).toMatchObject({ sound: null, isVibrating: false });
+});
+
+test('the player rings in the background while the foreground service runs', async () => {
+  const { phone } = await ringAlarm('android', async (app) => {
+    await app.services.session.start(createNapSetup());
+    await denyNotifications(app);
+    app.phone.lifecycle.setInForeground(false);
+  });
   await phone.advance(500);
   expect(phone.player.sound).not.toBeNull();
 });

@@ -19,12 +19,16 @@ export interface SoundService {
   stopPreview(): void;
 }
 
-interface Dependencies extends Pick<Adapters, 'clock' | 'lifecycle' | 'player' | 'scheduler'> {
+interface Dependencies extends Pick<
+  Adapters,
+  'clock' | 'foregroundService' | 'lifecycle' | 'player' | 'scheduler'
+> {
   runtime: Runtime;
 }
 
 export function createSoundService({
   clock,
+  foregroundService,
   lifecycle,
   player,
   scheduler,
@@ -50,9 +54,11 @@ export function createSoundService({
   /** On Android the notification is the alarm, and the player only backs it up. */
   function shouldPlay(now: Instant): boolean {
     const { hasSchedulingFailed, settings } = runtime.getState();
-    if (isNotificationBlocked || hasSchedulingFailed) return true;
-    if (ringVisibleAt === null) return false;
+    const isOnlySound = isNotificationBlocked || hasSchedulingFailed;
+    // Without the service, timers pause in the background, and nothing would end the sound.
+    if (ringVisibleAt === null) return isOnlySound && foregroundService.isRunning;
     return (
+      isOnlySound ||
       scheduler.platform === 'ios' ||
       now - ringVisibleAt >= getSoundDelayMs(settings) + SECOND_SOUND_DELAY_MS
     );
@@ -85,6 +91,7 @@ export function createSoundService({
     if (isRinging !== (ring !== null)) {
       isRinging = ring !== null;
       ringVisibleAt = null;
+      isNotificationBlocked = false;
       stopPlayer();
       if (isRinging) {
         void checkNotificationBlock()

@@ -19,6 +19,8 @@ export interface ExpectedAlarm {
   requiredAfter: Instant;
   /** Whether its ring or skip had passed when the zone changed, so either may have been dropped. */
   isAmbiguous: boolean;
+  /** A ring at the previous zone's time that had begun when the app saw the new zone. */
+  lateRingAt: Instant | null;
 }
 
 function getInstantOn(date: string, { hour, minute }: AlarmDraft): Instant {
@@ -62,6 +64,7 @@ export function expectEnabled(id: string, draft: AlarmDraft, now: Instant): Expe
     allowedAfter: now,
     requiredAfter: now,
     isAmbiguous: false,
+    lateRingAt: null,
   };
   if (draft.date) return { ...alarm, isEnabled: getInstantOn(draft.date, draft) > now };
   return draft.repeatDays.length > 0 ? alarm : { ...alarm, ringDate: findNextDate(alarm, now) };
@@ -71,10 +74,17 @@ export function expectSkipped(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm
   return { ...alarm, skippedDate: findNextDate(alarm, now) };
 }
 
+/** Whether `alarm` may ring at `now`. */
 export function isRinging(alarm: ExpectedAlarm, now: Instant): boolean {
-  return (
-    listExpectedOccurrences(alarm, Math.max(alarm.allowedAfter, now - RING_MS), now).length > 0
-  );
+  const fromAt = Math.max(alarm.allowedAfter, now - RING_MS);
+  const isRingingLate = alarm.isEnabled && alarm.lateRingAt !== null && alarm.lateRingAt > fromAt;
+  return isRingingLate || listExpectedOccurrences(alarm, fromAt, now).length > 0;
+}
+
+/** Whether `alarm` must ring at `now`. */
+export function isRingRequired(alarm: ExpectedAlarm, now: Instant): boolean {
+  const fromAt = Math.max(alarm.allowedAfter, alarm.requiredAfter, now - RING_MS);
+  return listExpectedOccurrences(alarm, fromAt, now).length > 0;
 }
 
 export function expectStopped(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm {
@@ -90,13 +100,15 @@ export function expectZoneUnseen(alarm: ExpectedAlarm, now: Instant): ExpectedAl
   return { ...alarm, isAmbiguous, requiredAfter: Infinity };
 }
 
-/** `listed` is the alarm as the app lists it, which settles only an ambiguous alarm. */
+/** `listed` is the alarm as the app lists it, which settles only an ambiguous alarm or a late ring. */
 export function expectZoneSeen(
   alarm: ExpectedAlarm,
   listed: Alarm | undefined,
   now: Instant,
 ): ExpectedAlarm {
-  const seenAlarm = { ...alarm, isAmbiguous: false, allowedAfter: now - RING_MS };
+  const listedAt = listed?.nextOccurrenceAt ?? Infinity;
+  const lateRingAt = listedAt <= now ? listedAt : null;
+  const seenAlarm = { ...alarm, isAmbiguous: false, allowedAfter: now - RING_MS, lateRingAt };
   if (alarm.isAmbiguous && listed)
     Object.assign(seenAlarm, { isEnabled: listed.isEnabled, skippedDate: listed.skippedDate });
   const isUndated = seenAlarm.isEnabled && alarm.ringDate !== null && alarm.draft.date === null;

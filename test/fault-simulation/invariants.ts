@@ -2,7 +2,7 @@ import assert from 'node:assert';
 
 import type { AlarmNotification } from '../../src/domain/alarms/alarm-notification';
 import { type Instant, MINUTE_MS } from '../../src/domain/time/units';
-import { isRinging, listExpectedOccurrences, RING_MS } from './expected-alarms';
+import { isRinging, isRingRequired, listExpectedOccurrences, RING_MS } from './expected-alarms';
 import type { Expectations, Simulation } from './simulation';
 
 const SESSION_NAMES = ['Nap', 'Wake time'];
@@ -77,7 +77,7 @@ function checkAlarmsRang(simulation: Simulation, deliveries: AlarmNotification[]
         scheduler.platform === 'ios' &&
         simulation.ringCountSinceRefill + earlierRings.length >= MIN_IOS_RING_COUNT
       )
-        return;
+        break;
 
       const notifications = [...deliveries, ...scheduler.listPending()].filter(
         (notification) => notification.fireAt >= dueAt && listNames(notification).includes(label),
@@ -86,14 +86,17 @@ function checkAlarmsRang(simulation: Simulation, deliveries: AlarmNotification[]
         notifications[0]?.fireAt === dueAt,
         `"${label}" did not ring at ${formatInstant(dueAt)}.`,
       );
-      assert(
-        notifications.some(
-          ({ tone, fireAt }) => tone !== 'vibration' && fireAt <= dueAt + MINUTE_MS,
-        ),
-        `"${label}" made no sound within a minute of ${formatInstant(dueAt)}.`,
-      );
+      checkSoundFollows(notifications, dueAt);
     }
   }
+}
+
+/** Quiet wake may delay the sound by a minute. */
+function checkSoundFollows(notifications: AlarmNotification[], dueAt: Instant): void {
+  assert(
+    notifications.some(({ tone, fireAt }) => tone !== 'vibration' && fireAt <= dueAt + MINUTE_MS),
+    `"${notifications[0]?.title}" makes no sound within a minute of ${formatInstant(dueAt)}.`,
+  );
 }
 
 function checkSessionRang(
@@ -106,7 +109,8 @@ function checkSessionRang(
   session.hasRung = deliveries.some(
     (delivery) => isForSession(delivery) && delivery.fireAt <= requiredAt,
   );
-  if (session.hasRung) return;
+  const notifications = [...deliveries, ...phone.scheduler.listPending()].filter(isForSession);
+  if (session.hasRung) return checkSoundFollows(notifications, requiredAt);
 
   const scheduledAt = phone.scheduler.listPending().find(isForSession)?.fireAt ?? Infinity;
   assert(
@@ -120,6 +124,16 @@ function checkSessionRang(
     `The OS does not hold alarmAt ${formatInstant(shownSession.alarmAt)}.`,
   );
   if (shownSession.state === 'asleep') session.shownAlarmAt = shownSession.alarmAt;
+}
+
+/** Call it after the app has run to completion: it must neither cut a ring short nor leave one on. */
+export function checkDisplayed({ expected: { alarms, session }, phone }: Simulation): void {
+  const now = phone.clock.getNow();
+  const isDisplayed = phone.scheduler.listDisplayed().length > 0;
+  if (session?.hasRung || alarms.some((alarm) => isRingRequired(alarm, now)))
+    assert(isDisplayed, 'An alarm that nobody stopped has no notification.');
+  else if (!alarms.some((alarm) => isRinging(alarm, now)))
+    assert(!isDisplayed, 'A notification remains after its alarm has ended.');
 }
 
 /** Call it when no session runs and the database accepts writes. */

@@ -3,7 +3,7 @@ import assert from 'node:assert';
 
 import type { Services } from '../../src/services/create-services';
 import { expectZoneSeen } from './expected-alarms';
-import { checkInvariants } from './invariants';
+import { checkDisplayed, checkInvariants } from './invariants';
 import { type Outcome, startSimulatedProcess } from './simulated-process';
 import type { Expectations, Simulation } from './simulation';
 
@@ -58,6 +58,9 @@ export function completeRun(simulation: Simulation): void {
   assert(state.session?.id === expected.session?.id, 'A session that had ended is running.');
   Object.assign(simulation, { interrupted: [], isZoneUnseen: false });
   checkInvariants(simulation);
+  // After a kill between a ring and its write, or during a Snooze, the session must ring again.
+  if (expected.session && state.session?.state !== 'ringing') expected.session.hasRung = false;
+  checkDisplayed(simulation);
   simulation.ringCountSinceRefill = 0;
 }
 

@@ -64,6 +64,12 @@ test('after travel to the east, an alarm moves earlier', () => {
   expectNext(advanceAlarm(alarm, parseInstant('2027-06-08T01:00')), '2027-06-08T07:00');
 });
 
+test('after travel to the east, an occurrence that is ringing at its previous instant stays pending', () => {
+  const alarm = createOneOff();
+  setTimeZone('Asia/Tokyo');
+  expectNext(advanceAlarm(alarm, parseInstant('2027-06-08T14:01')), '2027-06-08T14:00');
+});
+
 test('after the clock is set back by days, the nearest occurrence is pending', () => {
   expectNext(advanceAlarm(createDaily(), parseInstant('2027-06-01T12:00')), '2027-06-02T07:00');
 });

@@ -42,7 +42,7 @@ export function advanceAlarm(alarm: Alarm, now: Instant): Alarm {
   if (alarm.nextOccurrenceAt === null) return alarm;
   const nextOccurrenceAt = findPendingOccurrence(
     alarm,
-    moveToCurrentZone(alarm, alarm.nextOccurrenceAt),
+    moveToCurrentZone(alarm, alarm.nextOccurrenceAt, now),
     now,
   );
   if (nextOccurrenceAt === null) return disarmAlarm(alarm);
@@ -72,8 +72,11 @@ export function isRepeating(alarm: Pick<Alarm, 'repeatDays'>): boolean {
 }
 
 /** The occurrence nearest to `storedAt`, which is `storedAt` itself unless the zone has changed. */
-function moveToCurrentZone(alarm: Alarm, storedAt: Instant): Instant {
-  return findUnskippedOccurrence(alarm, storedAt - 12 * HOUR_MS) ?? storedAt;
+function moveToCurrentZone(alarm: Alarm, storedAt: Instant, now: Instant): Instant {
+  const movedAt = findUnskippedOccurrence(alarm, storedAt - 12 * HOUR_MS) ?? storedAt;
+  // After travel to the east, Android rings at `storedAt`. A late ring is better than none.
+  const isRingingLate = movedAt < storedAt && storedAt <= now && !hasRingExpired(storedAt, now);
+  return isRingingLate ? storedAt : movedAt;
 }
 
 function findPendingOccurrence(alarm: Alarm, storedAt: Instant, now: Instant): Instant | null {

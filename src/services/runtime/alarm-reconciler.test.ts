@@ -66,6 +66,18 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 });
 
+test('on Android, a ring that is posted late still ends 15 min after it was due', async () => {
+  const { phone, services } = await launchApp({ platform: 'android' });
+  await services.alarms.save(createAlarmDraft({ hour: 14 }));
+  phone.kill();
+  await phone.advanceMinutes(74);
+  for (const id of await phone.scheduler.listDisplayedIds()) await phone.scheduler.dismiss(id);
+  await phone.startProcess().runBackgroundTask();
+  phone.kill();
+  await phone.advanceMinutes(1);
+  expect(await phone.scheduler.listDisplayedIds()).toEqual([]);
+});
+
 test('on Android, moving 30 alarms to another zone stays below the limit of 500 triggers', async () => {
   const { phone, services } = await launchApp({ platform: 'android' });
   await services.settings.update({ isQuietWakeEnabled: true });

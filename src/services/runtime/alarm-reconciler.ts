@@ -107,8 +107,8 @@ export function createAlarmReconciler(
       await endRings(displayedIds, now);
       return true;
     }
-    const isMissing = latestDue && displayedIds.length === 0 && !requestsById.has(latestDue.id);
-    return isMissing ? schedule(latestDue) : true;
+    if (!latestDue || displayedIds.length > 0 || requestsById.has(latestDue.id)) return true;
+    return schedule({ ...latestDue, timeoutMs: latestDue.fireAt + latestDue.timeoutMs - now });
   }
 
   /** Dismisses `displayedIds`, and cancels the follow-ups of every ring that was due by `now`. */

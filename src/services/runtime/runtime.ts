@@ -1,5 +1,4 @@
 import type { Alarm } from '../../domain/alarms/alarm';
-import type { RunningSession } from '../../domain/sessions/running-session';
 import type { Session } from '../../domain/sessions/session';
 import { type Instant, MINUTE_MS } from '../../domain/time/units';
 import type { Adapters } from '../../ports/adapters';
@@ -7,33 +6,17 @@ import { createEmitter } from '../emitter';
 import type { RecordOptions, Storage } from '../storage';
 import { cacheSuccess, createTaskQueue, type Enqueue } from '../task-queue';
 import type { UnsavedChanges } from '../unsaved-changes';
-import { advanceState, getNextTransitionAt } from './advance-state';
+import { getNextTransitionAt } from './advance-state';
 import { type AlarmReconciler, createAlarmReconciler } from './alarm-reconciler';
-import {
-  collectChanges,
-  getDeviceState,
-  haveAlarmSourcesChanged,
-  type RuntimeSnapshot,
-} from './collect-changes';
+import { getDeviceState, haveAlarmSourcesChanged } from './collect-changes';
 import { loadStoredState } from './load-stored-state';
 import { createMovementMeter, type MovementMeter } from './movement-meter';
-import {
-  INITIAL_RUNTIME_STATE,
-  type RuntimeState,
-  startStateActor,
-  type StateActor,
-} from './runtime-state';
-import type { SessionEvent } from './session-machine';
-import { type SessionRunner, startSessionRunner } from './session-runner';
+import { type RuntimeState, startStateActor, type StateActor } from './runtime-state';
+import { createStateHolder, type GetChange } from './state-holder';
+import { createTimeZoneGuard } from './time-zone-guard';
 
 /** Timers ignore changes of the system clock, so the time is checked at least this often. */
 const MAX_TIMER_DELAY_MS = MINUTE_MS;
-
-interface Change {
-  state?: Partial<Pick<RuntimeState, 'alarms' | 'settings' | 'testAlarmAt' | 'unratedSessionId'>>;
-  sessionEvent?: SessionEvent;
-  startedSession?: Session;
-}
 
 /** A session or alarm that is about to be stored. */
 interface Proposal {
@@ -59,7 +42,7 @@ export interface Runtime extends Omit<AlarmReconciler, 'reconcileAlarms'> {
    * Brings the state up to the current time and applies a change at once. Resolves when the
    * database and the OS have answered; a failure of either never undoes the change.
    */
-  update(getChange?: (state: RuntimeState, now: Instant) => Change): Promise<void>;
+  update(getChange?: GetChange): Promise<void>;
   /** Like `update`, and also stores the heartbeat, retries failed writes and reconciles. */
   refresh(): Promise<void>;
   /**
@@ -75,122 +58,102 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
   const saveFailures = createEmitter();
   const movementMeter = createMovementMeter();
   const enqueue = createTaskQueue();
-  let state = INITIAL_RUNTIME_STATE;
-  let runner: SessionRunner | null = null;
+  const { getState, ...stateHolder } = createStateHolder(adapters, {
+    onSample: movementMeter.addSample,
+    onEpochClosed: () => void update(),
+  });
+  const reconciler = createAlarmReconciler(adapters, () => addProposal(getState(), proposal));
+  const { checkTimeZone } = createTimeZoneGuard(adapters, () => void refresh());
   let proposal: Proposal | null = null;
   let recoveredSessionId: string | null = null;
-  let lastRingingAt = -Infinity;
   let hasSaveFailed = false;
   let cancelTimer: (() => void) | null = null;
 
-  const reconciler = createAlarmReconciler(adapters, () => ({
-    ...state,
-    session: state.session ?? proposal?.session ?? null,
-    alarms: proposal?.alarm
-      ? [...state.alarms, { ...proposal.alarm, id: 'proposal' }]
-      : state.alarms,
-  }));
-
   const load = cacheSuccess(async () => {
-    const { settings, alarms, deviceState, running } = await loadStoredState(storage);
-    const { unratedSessionId, testAlarmAt } = deviceState;
-    state = {
-      ...state,
-      settings,
-      alarms,
-      unratedSessionId,
-      testAlarmAt,
-      session: running?.session ?? null,
-    };
-    recoveredSessionId = running?.session.id ?? null;
-    if (running) openSession(running);
+    const storedState = await loadStoredState(storage);
+    stateHolder.restore(storedState);
+    recoveredSessionId = storedState.running?.session.id ?? null;
   });
 
-  function openSession(input: Pick<RunningSession, 'session' | 'epochs'>): void {
-    runner = startSessionRunner(adapters, input, {
-      onSample: movementMeter.addSample,
-      onEpochClosed: () => void update(),
-    });
-  }
-
-  function getSnapshot(): RuntimeSnapshot {
-    return { state, running: runner?.getRunningSession() ?? null };
-  }
-
-  function advanceTo(now: Instant): void {
-    // The phone's own sound and vibration would read as movement.
-    if (state.ring) lastRingingAt = now;
-    runner?.advanceTo(now, lastRingingAt);
-    state = advanceState(state, runner?.getRunningSession() ?? null, now);
-  }
-
-  function applyChange(change: Change, now: Instant): void {
-    state = { ...state, ...change.state };
-    if (change.startedSession) openSession({ session: change.startedSession, epochs: [] });
-    if (change.sessionEvent) runner?.send(change.sessionEvent, now);
-    advanceTo(now);
-  }
-
-  async function update(getChange?: (state: RuntimeState, now: Instant) => Change): Promise<void> {
+  async function update(getChange?: GetChange): Promise<void> {
+    if (!checkTimeZone()) return;
     const now = clock.getNow();
-    const previous = getSnapshot();
-    advanceTo(now);
-    if (getChange) applyChange(getChange(state, now), now);
-    const changes = collectChanges(previous, getSnapshot(), now);
-    if (!state.session) runner = null;
-
-    const isCommand = getChange !== undefined;
-    const isReconcileDue =
-      isCommand || state.hasSchedulingFailed || haveAlarmSourcesChanged(previous.state, state);
-    const reconciled = isReconcileDue ? reconcileAlarms() : undefined;
-    // A command such as Stop must survive a kill, even behind a long transaction. An alarm that
-    // moves by itself reaches the OS first: stored but never scheduled, it would count as missed.
-    const recordOptions = isCommand ? { shouldJournalFirst: true } : { after: reconciled };
-    const recorded = changes && recordChanges(changes, recordOptions);
+    const previousState = getState();
+    const changes = stateHolder.advance(now, getChange);
+    const propagated = getChange
+      ? propagateCommand(changes)
+      : propagateAdvance(changes, previousState);
     restartTimer(now);
-    stateActor.send({ type: 'state.published', state });
-    await Promise.all([recorded, reconciled]);
+    publishState();
+    await propagated;
   }
 
-  function restartTimer(now: Instant): void {
-    cancelTimer?.();
-    const transitionAt = getNextTransitionAt(state, now);
-    cancelTimer =
-      transitionAt === null
-        ? null
-        : clock.setTimer(() => void update(), Math.min(transitionAt - now, MAX_TIMER_DELAY_MS));
+  /** A command such as Stop is journaled at once, to survive a kill behind a long transaction. */
+  async function propagateCommand(changes: UnsavedChanges | null): Promise<void> {
+    await Promise.all([reconcileAlarms(), recordChanges(changes, { shouldJournalFirst: true })]);
   }
 
-  async function recordChanges(changes: UnsavedChanges, options?: RecordOptions): Promise<void> {
+  /** An alarm that moves by itself reaches the OS first: stored but not scheduled, it is missed. */
+  async function propagateAdvance(
+    changes: UnsavedChanges | null,
+    previousState: RuntimeState,
+  ): Promise<void> {
+    const state = getState();
+    const isReconciliationDue =
+      state.hasSchedulingFailed || haveAlarmSourcesChanged(previousState, state);
+    const reconciled = isReconciliationDue ? reconcileAlarms() : undefined;
+    await Promise.all([reconciled, recordChanges(changes, { after: reconciled })]);
+  }
+
+  async function refresh(): Promise<void> {
+    if (!checkTimeZone()) return;
+    const updated = update();
+    const isWriteDue = getState().session !== null || storage.getUnsavedChanges() !== null;
+    const heartbeat = isWriteDue
+      ? { deviceState: getDeviceState(getState(), clock.getNow()) }
+      : null;
+    await Promise.all([updated, recordChanges(heartbeat), reconcileAlarms()]);
+  }
+
+  async function recordChanges(
+    changes: UnsavedChanges | null,
+    options?: RecordOptions,
+  ): Promise<void> {
+    if (!changes) return;
     const isSaved = await storage.record(changes, options);
     if (!isSaved && !hasSaveFailed) saveFailures.emit();
     hasSaveFailed = !isSaved;
   }
 
   async function reconcileAlarms(): Promise<boolean> {
-    const isScheduled = await reconciler.reconcileAlarms();
-    if (state.hasSchedulingFailed === isScheduled) {
-      state = { ...state, hasSchedulingFailed: !isScheduled };
-      stateActor.send({ type: 'state.published', state });
+    const hasFailed = !(await reconciler.reconcileAlarms());
+    if (hasFailed !== getState().hasSchedulingFailed) {
+      stateHolder.setSchedulingFailed(hasFailed);
+      publishState();
     }
-    return isScheduled;
+    return !hasFailed;
   }
 
-  async function refresh(): Promise<void> {
-    const updated = update();
-    const hasChangesToStore = state.session !== null || storage.getUnsavedChanges() !== null;
-    const stored =
-      hasChangesToStore && recordChanges({ deviceState: getDeviceState(state, clock.getNow()) });
-    await Promise.all([updated, stored, reconcileAlarms()]);
+  function restartTimer(now: Instant): void {
+    cancelTimer?.();
+    const transitionAt = getNextTransitionAt(getState(), now);
+    cancelTimer =
+      transitionAt === null
+        ? null
+        : clock.setTimer(() => void update(), Math.min(transitionAt - now, MAX_TIMER_DELAY_MS));
+  }
+
+  function publishState(): void {
+    stateActor.send({ type: 'state.published', state: getState() });
   }
 
   return {
-    getState: () => state,
+    getState,
     stateActor,
     subscribeToSaveFailures: saveFailures.subscribe,
     subscribeToMovement: movementMeter.subscribe,
     load,
-    isSessionRecovered: () => state.session?.id === recoveredSessionId,
+    isSessionRecovered: () => getState().session?.id === recoveredSessionId,
     enqueueCommand: (command) => enqueue(() => load().then(command)),
     update,
     refresh,
@@ -200,5 +163,16 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
     },
     invalidateTriggers: reconciler.invalidateTriggers,
     silenceAlarms: reconciler.silenceAlarms,
+  };
+}
+
+/** A proposed alarm gets its own id, so that the version that it replaces stays scheduled. */
+function addProposal(state: RuntimeState, proposal: Proposal | null): RuntimeState {
+  return {
+    ...state,
+    session: state.session ?? proposal?.session ?? null,
+    alarms: proposal?.alarm
+      ? [...state.alarms, { ...proposal.alarm, id: 'proposal' }]
+      : state.alarms,
   };
 }

@@ -59,7 +59,10 @@ export const sessionMachine = setup({
   id: 'session',
   context: ({ input }) => ({ ...input, stillEpochCount: 0 }),
   initial: 'opening',
-  on: { 'session.cancelled': { actions: 'cancel', target: '.cancelled' } },
+  on: {
+    'session.ended': { actions: 'end', target: '.completed' },
+    'session.cancelled': { actions: 'cancel', target: '.cancelled' },
+  },
   states: {
     opening: {
       description: 'Enters the stored state without repeating the actions that led to it.',
@@ -78,7 +81,6 @@ export const sessionMachine = setup({
           { guard: 'isAlarmDue', actions: 'ring', target: 'ringing' },
           { guard: 'hasReachedNightLimit', actions: 'endUnattended', target: 'completed' },
         ],
-        'session.ended': { actions: 'end', target: 'completed' },
       },
       states: {
         monitoring: {

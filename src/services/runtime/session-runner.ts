@@ -15,11 +15,11 @@ import { type SessionEvent, sessionMachine } from './session-machine';
 export interface SessionRunner {
   getRunningSession(): RunningSession;
   send(event: SessionEvent, now: Instant): void;
-  /** Applies the epochs that have ended, except those that started before `discardBefore`, then the time. */
-  advanceTo(now: Instant, discardBefore: Instant): void;
+  /** Applies the epochs that have ended, then the time. `isRinging` covers the time since the last call. */
+  advanceTo(now: Instant, isRinging: boolean): void;
 }
 
-interface RunnerCallbacks {
+export interface RunnerCallbacks {
   onSample(sample: MotionSample): void;
   onEpochClosed(): void;
 }
@@ -37,6 +37,7 @@ export function startSessionRunner(
         firstEpochStartedAt: getObservedUntil(getRunningSession()),
       })
     : null;
+  let lastRingingAt = -Infinity;
 
   function send(event: SessionEvent, now: Instant): void {
     if (actor.getSnapshot().status === 'active') actor.send({ ...event, now });
@@ -45,9 +46,11 @@ export function startSessionRunner(
     monitor = null;
   }
 
-  function advanceTo(now: Instant, discardBefore: Instant): void {
+  function advanceTo(now: Instant, isRinging: boolean): void {
+    if (isRinging) lastRingingAt = now;
     for (const epoch of monitor?.takeClosedEpochs(now) ?? []) {
-      if (epoch.startedAt >= discardBefore) send({ type: 'epoch.closed', epoch }, now);
+      // The phone's own sound and vibration would read as movement.
+      if (epoch.startedAt >= lastRingingAt) send({ type: 'epoch.closed', epoch }, now);
     }
     send({ type: 'clock.advanced' }, now);
   }
