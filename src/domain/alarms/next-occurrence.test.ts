@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createAlarmDraft, EVERY_DAY } from '../../../test/fixtures/alarms';
 import { parseInstant } from '../../../test/parse-instant';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createOscillation } from '../../../dev/fakes/motion-sources';
 import { replaySamples } from './detect-onset';

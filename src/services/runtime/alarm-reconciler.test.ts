@@ -1,5 +1,5 @@
 import { createAlarmDraft, EVERY_DAY } from '../../../test/fixtures/alarms';
-import { createNightSetup } from '../../../test/fixtures/session-setups';
+import { createNapSetup, createNightSetup } from '../../../test/fixtures/session-setups';
 import { launchApp } from '../../../test/launch-app';
 import { parseInstant } from '../../../test/parse-instant';
 
@@ -56,6 +56,14 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     void services.ringing.snooze();
     await phone.settle();
     expect(await phone.scheduler.listDisplayedIds()).toHaveLength(1);
+  });
+
+  test('a nap that becomes due at the instant of an alarm joins its notification', async () => {
+    const { phone, services } = await launchApp({ platform });
+    await services.alarms.save(createAlarmDraft({ hour: 13, minute: 5 }));
+    await services.session.start(createNapSetup({ plannedSleepMin: 5 }));
+    await phone.advanceMinutes(5);
+    expect(phone.scheduler.listDelivered().at(-1).title).toBe('Nap · Alarm');
   });
 
   test('a failure to list the displayed notifications does not prevent scheduling', async () => {

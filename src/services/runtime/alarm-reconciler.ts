@@ -95,7 +95,7 @@ export function createAlarmReconciler(
   }
 
   /**
-   * Ends the rings that are over, or posts `latestDue` if the OS never had a trigger for it.
+   * Ends the rings that are over, or posts `latestDue` if the OS lacks it or has an older version.
    * Resolves to false if the OS refused it.
    */
   async function updateDisplayed(latestDue: AlarmNotification | undefined): Promise<boolean> {
@@ -107,8 +107,10 @@ export function createAlarmReconciler(
       await endRings(displayedIds, now);
       return true;
     }
-    if (!latestDue || displayedIds.length > 0 || requestsById.has(latestDue.id)) return true;
-    return schedule({ ...latestDue, timeoutMs: latestDue.fireAt + latestDue.timeoutMs - now });
+    if (!latestDue) return true;
+    const request = requestsById.get(latestDue.id);
+    const isPosted = request ? request === serializeRequest(latestDue) : displayedIds.length > 0;
+    return isPosted || schedule(latestDue);
   }
 
   /** Dismisses `displayedIds`, and cancels the follow-ups of every ring that was due by `now`. */
@@ -125,8 +127,9 @@ export function createAlarmReconciler(
     pendingIds.add(notification.id);
     const evictedId = pendingIds.size > maxPendingCount ? listStaleIds().at(-1) : undefined;
     if (evictedId !== undefined) await cancel(evictedId);
+    const overdueMs = Math.max(0, clock.getNow() - notification.fireAt);
     try {
-      await scheduler.schedule(notification);
+      await scheduler.schedule({ ...notification, timeoutMs: notification.timeoutMs - overdueMs });
     } catch {
       return false;
     }

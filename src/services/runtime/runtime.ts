@@ -90,7 +90,7 @@ export function createRuntime(adapters: Adapters, storage: Storage): Runtime {
 
   /** A command such as Stop is journaled at once, to survive a kill behind a long transaction. */
   async function propagateCommand(changes: UnsavedChanges | null): Promise<void> {
-    await Promise.all([reconcileAlarms(), recordChanges(changes, { shouldJournalFirst: true })]);
+    await Promise.all([recordChanges(changes, { shouldJournalFirst: true }), reconcileAlarms()]);
   }
 
   /** An alarm that moves by itself reaches the OS first: stored but not scheduled, it is missed. */
