@@ -34,6 +34,8 @@ export const scenes: Scene[] = [
     ...BEDTIME,
     name: 'dragged',
     async run(app, capture) {
+      // Unlike the raw mouse, this waits until the screen accepts touches.
+      await app.find('button', /change time/).hover();
       // From the handle at 07:00, along the track to about 09:00.
       await app.page.mouse.move(327, 299);
       await app.page.mouse.down();

@@ -4,6 +4,7 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, MOTION_MS, PINNED_FONT_SCALE, radii, SCREEN_MARGIN, spacing } from '../theme';
+import { DoubleTapGuard } from './double-tap-guard';
 import { EdgeFade } from './edge-fade';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -83,6 +84,7 @@ export function SheetPanel({
           </View>
         ) : null}
       </Animated.View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }

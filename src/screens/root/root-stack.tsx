@@ -1,6 +1,7 @@
 import { router, Stack, usePathname } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 
+import { DoubleTapGuard } from '../../components/double-tap-guard';
 import { useRuntimeState } from '../../hooks/use-runtime-state';
 import { useServices } from '../../hooks/use-services';
 import { MOTION_MS } from '../../theme';
@@ -23,17 +24,21 @@ export function RootStack(): ReactElement {
   useRatingOffer(!isRinging && !hasSession);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={!hasSession}>
-        <Stack.Screen name="(tabs)" options={LOCKED_SCREEN_OPTIONS} />
-      </Stack.Protected>
-      <Stack.Protected guard={hasSession}>
-        <Stack.Screen name="session" options={LOCKED_SCREEN_OPTIONS} />
-      </Stack.Protected>
-      <Stack.Protected guard={isRinging}>
-        <Stack.Screen name="ringing" options={LOCKED_SCREEN_OPTIONS} dangerouslySingular />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={!hasSession}>
+          <Stack.Screen name="(tabs)" options={LOCKED_SCREEN_OPTIONS} />
+        </Stack.Protected>
+        <Stack.Protected guard={hasSession}>
+          <Stack.Screen name="session" options={LOCKED_SCREEN_OPTIONS} />
+        </Stack.Protected>
+        <Stack.Protected guard={isRinging}>
+          <Stack.Screen name="ringing" options={LOCKED_SCREEN_OPTIONS} dangerouslySingular />
+        </Stack.Protected>
+      </Stack>
+      {/* Mounts when a ring ends, as Stop lies where the next screen has Save or Start. */}
+      {!isRinging && <DoubleTapGuard />}
+    </>
   );
 }
 
