@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
       });
       await app.press('Night', 'tab');
       // The dev server lays its own report of the error over the page.
-      await app.page.addStyleTag({ content: 'body > :not(#root) { display: none !important; }' });
+      await app.page.addStyleTag({ content: 'body > :not(#root) { opacity: 0; }' });
       await capture();
       app.problems = app.problems.filter((problem) => !problem.includes('Injected render error'));
     },

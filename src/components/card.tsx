@@ -23,6 +23,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  list: { paddingVertical: spacing.xs, gap: 0 },
+  list: { paddingVertical: 2, gap: 0 },
   divider: { height: 1, backgroundColor: colors.divider },
 });

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   // The value wraps below the title when large text leaves no room beside it.
   texts: {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { ConfirmSheet } from '../../components/confirm-sheet';
 import { FieldError } from '../../components/field-error';
 import { Icon } from '../../components/icon';
 import { ListRow } from '../../components/list-row';
@@ -19,6 +18,7 @@ import { REFUSAL_MESSAGES } from '../../hooks/use-alarm-commands';
 import { useNow } from '../../hooks/use-now';
 import { useSave } from '../../hooks/use-save';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { DiscardSheet } from '../shared/discard-sheet';
 import { AlarmOptions } from './alarm-options';
 import { AlarmTimeField } from './alarm-time-field';
 import { SilentSwitchNote } from './silent-switch-note';
@@ -112,13 +112,11 @@ export function AlarmSheet({
         )}
         <SilentSwitchNote />
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isVisible={isConfirmingDiscard}
         title="Discard your changes?"
         message={onDelete ? 'The alarm will stay as it was.' : 'This alarm has not been set yet.'}
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     </>

@@ -96,7 +96,7 @@ export function DeadlineCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   // The time wraps below the title when large text leaves no room beside it.
   titleAndTime: {
     flex: 1,
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   },
   details: {
     paddingTop: 6,
-    paddingBottom: spacing.xs,
+    paddingBottom: 6,
     gap: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

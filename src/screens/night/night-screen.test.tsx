@@ -66,6 +66,15 @@ test('schedules nothing for a night without an alarm', async () => {
   expect(app.phone.scheduler.listPending()).toEqual([]);
 });
 
+test('shows the hours and minutes in bed during a night without an alarm', async () => {
+  const app = await renderApp(BEDTIME);
+  await app.press('No alarm', 'radio');
+  await app.press('Start night');
+  await app.advanceMinutes(61);
+  await app.press(/Show controls/);
+  expect(screen.getByRole('timer', { name: '1 h 01 min since you lay down' })).toBeOnTheScreen();
+});
+
 test('leaves Gentle wake off by default', async () => {
   await renderApp(BEDTIME);
   expect(screen.getByRole('switch', { name: 'Gentle wake' })).not.toBeChecked();

@@ -62,9 +62,7 @@ export function NightScreen(): ReactElement {
           latestAlarmAt={wakeTargetAt}
           error={deadlineError && 'Change the wake time to start'}
           warning={
-            isWakeTimeDistant
-              ? `That's over ${DISTANT_WAKE_HOURS} hours away. Is the time right?`
-              : null
+            isWakeTimeDistant ? `That's over ${DISTANT_WAKE_HOURS} hours away. Is it right?` : null
           }
           usesSensor={!isSensorMissing}
           createSetup={() => getSetupAt(refreshNow())}

@@ -43,7 +43,7 @@ export function describeReadout(
   now: Instant,
   formatTime: FormatTime,
 ): { value: string; caption: string; isTicking: boolean } {
-  const { startedAt, wakeTargetAt } = session;
+  const { type, startedAt, wakeTargetAt } = session;
   const countdownEndAt = getCountdownEndAt(session);
   if (countdownEndAt !== null) {
     const caption = `left · alarm at ${preventLineBreaks(formatTime(countdownEndAt))}`;
@@ -53,10 +53,12 @@ export function describeReadout(
     const caption = `alarm in ${formatTimeUntil(wakeTargetAt, now)}`;
     return { value: formatTime(wakeTargetAt), caption, isTicking: false };
   }
+  // Hours on a stopwatch, such as "3:30:00", would read as the time of day.
+  const isTicking = type === 'nap';
   return {
-    value: formatStopwatch(now - startedAt),
+    value: isTicking ? formatStopwatch(now - startedAt) : formatElapsedTime(startedAt, now),
     caption: 'since you lay down',
-    isTicking: true,
+    isTicking,
   };
 }
 

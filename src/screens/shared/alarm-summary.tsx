@@ -38,11 +38,11 @@ export function AlarmSummary({ latestAlarmAt }: { latestAlarmAt: Instant | null 
       {regularAlarmAt !== null && regularAlarmAt < latestEndAt && (
         <Text {...NOTE_PROPS}>Your {formatTime(regularAlarmAt)} alarm will still ring</Text>
       )}
-      {/* An iPhone rings at its media volume, and stops sensing when it is locked. */}
+      {/* An iPhone rings at its media volume. Locked, it obeys silent mode and stops sensing. */}
       {platform === 'ios' && (
         <Text {...NOTE_PROPS} variant="caption" color="tertiary">
           {hasAlarm
-            ? "Turn the volume up and keep the app open.\nIf it's closed, silent mode mutes the alarm."
+            ? 'Turn the volume up. To ring on silent, keep the app open.'
             : 'Keep the app open to track your sleep.'}
         </Text>
       )}

@@ -80,7 +80,7 @@ describe('alarm risk', () => {
 
   test('reminds only iPhone users of the volume and of silent mode', async () => {
     await renderApp();
-    const reminders = screen.queryAllByText(/Turn the volume up and keep the app open/);
+    const reminders = screen.queryAllByText(/Turn the volume up. To ring on silent/);
     expect(reminders).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 });
