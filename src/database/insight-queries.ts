@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { NightWakeTime } from '../domain/insights/circadian-hint';
 import type { InsightSession } from '../domain/insights/insight-session';
@@ -19,16 +19,27 @@ const DURATION_COLUMNS = [
   'mood',
 ] as const;
 
-/** Every session that counts toward insights, oldest first. */
+const INSIGHT_COLUMNS = [
+  ...DURATION_COLUMNS,
+  'type',
+  'utcOffsetMin',
+  'endedAt',
+  'latencyMin',
+  'asleepMin',
+  'efficiency',
+] satisfies (keyof InsightSession)[];
+
+/**
+ * Every session that counts toward insights, oldest first. One JSON text for each row costs less
+ * than passing each cell from SQLite and then copying the row to replace its tag list.
+ */
 export async function listInsightSessions(database: Database): Promise<InsightSession[]> {
+  const fields = INSIGHT_COLUMNS.map((column) => sql`${sql.lit(column)}, ${sql.ref(column)}`);
   const rows = await selectCountedSessions(database)
-    .select(DURATION_COLUMNS)
-    .select(['type', 'utcOffsetMin', 'endedAt', 'latencyMin', 'asleepMin', 'efficiency'])
-    .select(TAG_IDS.as('tagIds'))
+    .select(sql<string>`json_object(${sql.join(fields)}, 'tagIds', json(${TAG_IDS}))`.as('json'))
     .orderBy('endedAt')
-    .$narrowType<{ wokeAt: Instant; endedAt: Instant }>()
     .execute();
-  return rows.map((row) => ({ ...row, tagIds: JSON.parse(row.tagIds) as string[] }));
+  return rows.map(({ json }) => JSON.parse(json));
 }
 
 export function listRatedNaps(database: Database): Promise<DurationNap[]> {

@@ -22,6 +22,7 @@ test.each([
       ['still', 20],
     ],
   ],
+  ['Slept 29 min · asleep right away', { type: 'night', onsetAt: 0 }, [['still', 29]]],
   ['Nap · No sleep detected', {}, [['moving', 29]]],
   ['Nap · Not measured', {}, [['moving', 5]]],
   ['Nap · 29 min in bed', { source: 'timer' }, []],

@@ -47,13 +47,14 @@ export function describeSleep(session: CompletedSession): string {
   }
 }
 
-/** "20 min nap · asleep in 9 min" or "Nap · No sleep detected". */
+/** "20 min nap · asleep in 9 min", "Slept 7 h" or "Nap · No sleep detected". */
 export function summarizeSession(session: CompletedSession): string {
   const { type, latencyMin } = session;
   if (getSleepOutcome(session) !== 'slept') {
     return `${SESSION_TYPE_NAMES[type]} · ${describeSleep(session)}`;
   }
-  const sleep = `${describeSleep(session)} ${type}`;
+  const sleep =
+    type === 'nap' ? `${describeSleep(session)} nap` : `Slept ${describeSleep(session)}`;
   if (latencyMin === null) return sleep;
   const latency = latencyMin < 1 ? 'right away' : `in ${formatDuration(latencyMin)}`;
   return `${sleep} · asleep ${latency}`;

@@ -33,7 +33,7 @@ export interface FileValue {
 }
 
 /** `value` is the cell that caused the skip. */
-export interface SkippedRow extends FileValue {
+interface SkippedRow extends FileValue {
   reason: SkipReason;
 }
 

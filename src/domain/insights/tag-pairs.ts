@@ -46,7 +46,8 @@ export function rankTagPairs(
   const frequentRanking = createRanking('descending', maxCount);
   const infrequentRanking = createRanking('ascending', maxCount);
 
-  visitTagPairs(tagIdsBySession, (first, second, cooccurrenceCount) => {
+  const taggedSessions = tagIdsBySession.filter((tagIds) => tagIds.length > 0);
+  visitTagPairs(taggedSessions, (first, second, cooccurrenceCount) => {
     const liftNumerator = cooccurrenceCount * tagIdsBySession.length;
     const countProduct = first.sessionIndexes.length * second.sessionIndexes.length;
     const candidate: Candidate = {

@@ -1,5 +1,5 @@
 import { getDayNumber } from '../time/session-zone';
-import type { Instant } from '../time/units';
+import { DAY_MS, type Instant } from '../time/units';
 import type { InsightSession, Metric } from './insight-session';
 import {
   type Comparison,
@@ -41,7 +41,11 @@ export function computeTrends(
     return Math.min(getDayNumber(endedAt, utcOffsetMin) - firstDayNumber, dayCount - 1);
   }
 
-  const recentSessions = sessions.filter((session) => getDayIndex(session) >= -dayCount);
+  // Comparing instants is cheaper than finding each session's day. No offset exceeds a day.
+  const earliestEndAt = (firstDayNumber - dayCount - 1) * DAY_MS;
+  const recentSessions = sessions.filter(
+    (session) => session.endedAt >= earliestEndAt && getDayIndex(session) >= -dayCount,
+  );
   const currentSessions = recentSessions.filter((session) => getDayIndex(session) >= 0);
   const previousSessions = recentSessions.filter((session) => getDayIndex(session) < 0);
 
