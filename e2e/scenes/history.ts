@@ -1,5 +1,5 @@
 import { LONG_TAG_NAME } from '../../dev/sample-data/sample-tags';
-import { buildTrackedNap } from '../../test/fixtures/seed-sessions';
+import { buildTrackedNap, buildTrackedNight } from '../../test/fixtures/seed-sessions';
 import type { Scene } from '../gallery/scene';
 
 export const scenes: Scene[] = [
@@ -31,6 +31,15 @@ export const scenes: Scene[] = [
     path: '/insights',
     options: { locale: { uses24HourClock: false, firstWeekday: 0 } },
     seed: { sampleData: { dayCount: 1 } },
+    async run(app, capture) {
+      await app.press('History', 'radio');
+      await capture();
+    },
+  },
+  {
+    name: 'right-to-left',
+    path: '/insights',
+    seed: { sessions: [buildTrackedNight([['still', 450]], { tagNames: ['قهوة بعد الظهر'] })] },
     async run(app, capture) {
       await app.press('History', 'radio');
       await capture();

@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
       await app.press('30 days', 'radio');
       await captureCards(app, capture, ['1-trends', '2-tags', '4-after-nap', '6-pairs']);
       await app.press(/^Show all \d+ tags/);
-      await capture('8-all-tags', { scrollTo: app.find('button', 'Show fewer tags') });
+      await capture('8-all-tags');
     },
   },
   {

@@ -20,7 +20,7 @@ export function DurationHero({ durationMin, caption }: DurationHeroProps): React
   const duration = durationMin === null ? '–' : formatDuration(durationMin);
   return (
     <View accessible aria-label={`${duration} ${caption}`} style={styles.row}>
-      <Numeral text={duration} size={NUMERAL_SIZE} unitSize={UNIT_SIZE} style={styles.numeral} />
+      <Numeral text={duration} size={NUMERAL_SIZE} unitSize={UNIT_SIZE} />
       <Text color="secondary" maxFontSizeMultiplier={1} style={styles.caption}>
         {caption}
       </Text>
@@ -30,7 +30,5 @@ export function DurationHero({ durationMin, caption }: DurationHeroProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-
-  numeral: { height: NUMERAL_SIZE + 10 },
   caption: { fontFamily: fonts.light, fontSize: UNIT_SIZE, lineHeight: 26 },
 });

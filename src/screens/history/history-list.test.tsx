@@ -99,6 +99,30 @@ test('reaching the end of the list loads the next page', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(60);
 });
 
+test('a failed next page can be loaded again', async () => {
+  const app = await openHistory({ sampleData: { dayCount: 40, epochDayCount: 0 } });
+  app.phone.sqlite.isUnavailable = true;
+  await app.perform(() => fireEvent(screen.getByLabelText('Sessions'), 'endReached'));
+  app.phone.sqlite.isUnavailable = false;
+  await app.press("Couldn't load more. Try again");
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(60);
+});
+
+test('"Try again" loads the sessions after a failed read', async () => {
+  const app = await renderApp({ path: '/insights', seed: { sessions: SESSIONS } });
+  app.phone.sqlite.isUnavailable = true;
+  await app.press('History', 'radio');
+  app.phone.sqlite.isUnavailable = false;
+  await app.press('Try again');
+  expect(listRowNames()).toHaveLength(3);
+});
+
+test('"+" opens the form that adds a session', async () => {
+  const app = await openHistory();
+  await app.press('Add a session');
+  expect(app.getPathname()).toBe('/sessions/new');
+});
+
 test('the empty state leads to the Nap tab', async () => {
   const app = await openHistory({});
   expect(screen.getByText('No sessions yet — start your first nap.')).toBeOnTheScreen();

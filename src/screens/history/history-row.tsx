@@ -35,7 +35,6 @@ export const HistoryRow = memo(function HistoryRow({
   isFirstOfDay,
   timeFormat,
 }: HistoryRowProps): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const { id, type, mood, startedAt, endedAt } = session;
   const formatTime = (instant: Instant): string =>
     timeFormat.formatTime(instant, getZoneOffsetMin(instant, getSessionZone(session)));
@@ -72,14 +71,7 @@ export const HistoryRow = memo(function HistoryRow({
             <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </Text>
-            <Text
-              variant="secondary"
-              color="secondary"
-              numberOfLines={hasLargeText ? 2 : 1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {[time, tags].filter(Boolean).join(hasLargeText ? '\n' : ' · ')}
-            </Text>
+            <Subtitle time={time} tags={tags} />
           </View>
           {mood !== null && (
             <View style={styles.trailing}>
@@ -105,6 +97,26 @@ export const HistoryRow = memo(function HistoryRow({
   );
 });
 
+/** `time` has its own text, because a right-to-left tag in the same one would reverse the range. */
+function Subtitle({ time, tags }: { time: string; tags: string }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const textProps = {
+    variant: 'secondary',
+    color: 'secondary',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+  return (
+    <View style={!isStacked && styles.subtitle}>
+      <Text {...textProps}>{tags && !isStacked ? `${time} ·` : time}</Text>
+      {tags !== '' && (
+        <Text {...textProps} numberOfLines={1} style={styles.tags}>
+          {tags}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   day: { paddingTop: spacing.md },
   row: { flexDirection: 'row' },
@@ -123,6 +135,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   texts: { flex: 1 },
+  subtitle: { flexDirection: 'row', gap: 3 },
+  tags: { flexShrink: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rateButton: { paddingLeft: spacing.md },
 });

@@ -5,6 +5,7 @@ import { quoteValue } from '../../domain/import/import-error';
 import type { FileValue, SkipReason } from '../../domain/import/parse-sleep-export';
 import type { ImportReport, MergePlan } from '../../domain/import/plan-merge';
 import { formatDate } from '../../domain/time/format-time';
+import { preventLineBreaks } from '../../domain/time/prevent-line-breaks';
 import type { Instant } from '../../domain/time/units';
 
 const MAX_EXAMPLE_COUNT = 3;
@@ -78,7 +79,7 @@ export function formatDateRange(sessions: BackupSession[], now: Instant): string
   if (sessions.length === 0) return null;
   const boundarySessions = [...sessions.slice(0, 1), ...sessions.slice(-1)];
   const dates = boundarySessions.map((session) => formatSessionDate(session, now));
-  return `From ${[...new Set(dates)].join(' to ')}`;
+  return `From ${[...new Set(dates)].map(preventLineBreaks).join(' to ')}`;
 }
 
 function formatSessionDate({ endedAt, utcOffsetMin }: BackupSession, now: Instant): string {

@@ -36,6 +36,13 @@ const EQUIVALENT_DIFFERENCES: Record<ComparedMetric, number> = {
   mood: 0.5,
 };
 
+/** More time asleep is not better in itself: a long nap can leave the user groggy. */
+const BETTER_SIGNS: Record<TrendMetric, number | null> = {
+  latencyMin: -1,
+  efficiency: 1,
+  asleepMin: null,
+};
+
 /** Describes the metric that differs most. */
 export function describeComparisons(comparisons: readonly MetricComparison[]): Finding {
   const [largest] = comparisons
@@ -69,7 +76,7 @@ export function describeChange(
   const change = difference === 0 ? 'Same as' : `${formatDifference(metric, difference)} vs`;
   return {
     text: `${change} prior ${dayCount} days`,
-    isImprovement: metric === 'latencyMin' ? difference < 0 : difference > 0,
+    isImprovement: Math.sign(difference) === BETTER_SIGNS[metric],
   };
 }
 

@@ -96,7 +96,7 @@ test('naps after a short night lead with the difference in mood when latency is 
 
   await renderOverview([...naps, ...nights]);
 
-  expect(screen.getByText('Your mood is 2.0 higher in these naps.')).toBeOnTheScreen();
+  expect(screen.getByText('Your mood is 2.0 higher for these naps.')).toBeOnTheScreen();
 });
 
 test("a tag's row speaks its differences and its session count", async () => {
@@ -107,7 +107,7 @@ test("a tag's row speaks its differences and its session count", async () => {
   ).toBeOnTheScreen();
 });
 
-test('"Show all" reveals the tags after the first 5', async () => {
+test('"Show all" opens a sheet that adds the tags after the first 5', async () => {
   const app = await renderOverview(buildTaggedNaps([...'abcdefgh']));
   expect(screen.getAllByRole('img', { name: /, mood / })).toHaveLength(5);
 

@@ -109,7 +109,7 @@ export function TimeFields({
       <Card isList>
         <SwitchRow
           title="Fell asleep"
-          subtitle="Adds time asleep and efficiency"
+          subtitle="For time asleep and efficiency"
           accent={accent}
           isOn={onsetAt !== null}
           onChange={(isOn) =>

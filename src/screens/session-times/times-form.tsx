@@ -1,4 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import type { ScrollView } from 'react-native';
 
 import { BackHeader } from '../../components/back-header';
 import { Button } from '../../components/button';
@@ -78,8 +86,16 @@ export function TimesForm({
     overlap?.times === times ? describeOverlap(overlap.otherSession, clock) : null;
   const durationMin = (times.endedAt - times.startedAt) / MINUTE_MS;
 
+  // A new start or end can invalidate the onset, whose field is off screen on a small phone.
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasOnsetError = error === 'onsetBeforeStart' || error === 'onsetNotBeforeEnd';
+  useEffect(() => {
+    if (hasOnsetError) scrollViewRef.current?.scrollToEnd();
+  }, [hasOnsetError]);
+
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       header={<BackHeader title={title} />}
       footer={
         <>
@@ -95,10 +111,7 @@ export function TimesForm({
       }
     >
       {children}
-      <DurationHero
-        durationMin={durationMin > 0 ? durationMin : null}
-        caption="from start to end"
-      />
+      <DurationHero durationMin={durationMin > 0 ? durationMin : null} caption="in all" />
       <TimeFields
         times={times}
         onChange={onChange}

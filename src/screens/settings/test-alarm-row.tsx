@@ -22,7 +22,7 @@ export function TestAlarmRow(): ReactElement {
       <ListRow
         icon="bell"
         title="Test alarm"
-        subtitle="Hear it with your phone locked"
+        subtitle="Rings in 10 seconds, even if locked"
         onPress={() => startTest({ shouldIgnoreBlock: false })}
       />
       {testAlarmAt !== null && (

@@ -66,7 +66,7 @@ export function EditTagSheet({ tag, otherTags, onClose }: EditTagSheetProps): Re
         <ConfirmSheet
           isVisible
           title="Merge these tags?"
-          message={`"${mergeTarget.name}" already exists. Every session tagged "${tag.name}" will get that tag instead. This can't be undone.`}
+          message={`You already have "${mergeTarget.name}". Sessions tagged "${tag.name}" will move to it. This can't be undone.`}
           confirmLabel="Merge"
           variant="primary"
           isLoading={merging.isSaving}
@@ -79,8 +79,8 @@ export function EditTagSheet({ tag, otherTags, onClose }: EditTagSheetProps): Re
         title="Delete this tag?"
         message={
           tag.sessionCount === 0
-            ? `"${tag.name}" isn't on any session.`
-            : `"${tag.name}" will be removed from ${formatCount(tag.sessionCount, 'session')}. Your sessions stay.`
+            ? `The tag "${tag.name}" isn't on any session.`
+            : `The tag "${tag.name}" will be removed from ${formatCount(tag.sessionCount, 'session')}. Your sessions stay.`
         }
         confirmLabel="Delete"
         isLoading={deletion.isSaving}

@@ -38,7 +38,7 @@ export function NapsAfterShortNightCard({
         { metric: 'latencyMin', comparison: latencyMin },
         { metric: 'mood', comparison: mood },
       ]}
-      condition="in these naps"
+      condition="for these naps"
       sideLabels={{ subject: 'Short night', baseline: 'Longer night' }}
       definition={`Short is under your usual ${preventLineBreaks(formatDuration(medianInBedMin ?? 0))} in bed.`}
       requirement="Nap after 3 shorter and 3 longer nights."

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
+import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
 import type { ImpactMetric, TagEffect, TagImpact } from '../../../domain/insights/tag-impact';
 import type { SessionType } from '../../../domain/sessions/session';
@@ -12,9 +13,9 @@ import { describeTagEffect } from '../findings';
 import { InsightCard } from './insight-card';
 import { PendingCard } from './pending-card';
 
-const COLLAPSED_TAG_COUNT = 5;
+const TOP_TAG_COUNT = 5;
 /** Up to this count, the hidden rows would take little more room than the button. */
-const MAX_UNCOLLAPSED_TAG_COUNT = 7;
+const MAX_UNTRUNCATED_TAG_COUNT = 7;
 /** The smallest difference that fills half the chart, so that a slight one looks slight. */
 const MIN_FULL_SCALE: Record<ImpactMetric, number> = { mood: 1, efficiency: 0.1 };
 
@@ -25,7 +26,7 @@ interface TagImpactCardProps {
 }
 
 export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { effects, rankingMetric: metric } = impact;
   const title = `How tags go with your ${type}s`;
   const [strongestEffect] = effects;
@@ -44,11 +45,31 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
 
   const getDifference = ({ differences }: TagEffect): number => differences[metric] ?? 0;
   const fullScale = Math.max(MIN_FULL_SCALE[metric], Math.abs(getDifference(strongestEffect)));
-  const isCollapsible = effects.length > MAX_UNCOLLAPSED_TAG_COUNT;
-  const shownEffects = effects
-    .slice(0, isCollapsible && !isExpanded ? COLLAPSED_TAG_COUNT : effects.length)
-    .sort((first, second) => getDifference(second) - getDifference(first));
-  const legend = metric === 'mood' ? 'Mood (the bar) and efficiency' : 'Efficiency';
+  const isTruncated = effects.length > MAX_UNTRUNCATED_TAG_COUNT;
+  const legend = metric === 'mood' ? 'Mood (bar) and efficiency' : 'Efficiency';
+
+  function renderChart(tagCount: number): ReactElement {
+    const shownEffects = effects
+      .slice(0, tagCount)
+      .sort((first, second) => getDifference(second) - getDifference(first));
+    return (
+      <>
+        <Text variant="caption" color="secondary">
+          {legend}, against {type}s without the tag
+        </Text>
+        {shownEffects.map((effect) => (
+          <TagEffectRow
+            key={effect.tagId}
+            name={tagNamesById[effect.tagId] ?? ''}
+            effect={effect}
+            metric={metric}
+            fullScale={fullScale}
+            type={type}
+          />
+        ))}
+      </>
+    );
+  }
 
   return (
     <InsightCard
@@ -63,26 +84,20 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
           </Text>
         </View>
       }
-      footnote={`From ${formatCount(impact.sessionCount, type)}. ${legend}, against ${type}s without the tag.`}
+      footnote={`From ${formatCount(impact.sessionCount, type)}.`}
     >
-      {shownEffects.map((effect) => (
-        <TagEffectRow
-          key={effect.tagId}
-          name={tagNamesById[effect.tagId] ?? ''}
-          effect={effect}
-          metric={metric}
-          fullScale={fullScale}
-          type={type}
-        />
-      ))}
-      {isCollapsible && (
+      {renderChart(isTruncated ? TOP_TAG_COUNT : effects.length)}
+      {isTruncated && (
         <Button
-          label={isExpanded ? 'Show fewer tags' : `Show all ${effects.length} tags`}
+          label={`Show all ${effects.length} tags`}
           variant="secondary"
           size="small"
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setIsSheetVisible(true)}
         />
       )}
+      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
+        {renderChart(effects.length)}
+      </Sheet>
     </InsightCard>
   );
 }

@@ -9,8 +9,11 @@ import { MIN_SESSION_COUNT } from '../../../domain/insights/statistics';
 import type { TagPair } from '../../../domain/insights/tag-pairs';
 import { formatCount } from '../../../domain/time/format-duration';
 import { colors, radii, spacing } from '../../../theme';
-import { useHasLargeText } from '../charts/use-has-large-text';
+import { useIsNarrowerThan } from '../charts/use-is-narrower-than';
 import { PendingCard } from './pending-card';
+
+/** Below this, a pair's figures move under its chips, which would otherwise cut ordinary names. */
+const MIN_INLINE_WINDOW_WIDTH = 350;
 
 interface TagPairsCardProps {
   pairs: TopTagPairs;
@@ -101,7 +104,7 @@ interface PairRowProps {
 }
 
 function PairRow({ listTitle, pair, tagNamesById }: PairRowProps): ReactElement {
-  const isStacked = useHasLargeText();
+  const isStacked = useIsNarrowerThan(MIN_INLINE_WINDOW_WIDTH);
   const [shorterName = '', longerName = ''] = pair.tagIds
     .map((tagId) => tagNamesById[tagId] ?? '')
     .sort((first, second) => first.length - second.length);
@@ -156,7 +159,7 @@ const styles = StyleSheet.create({
   // Only the longer name shrinks, unless both are long.
   shorterChip: { maxWidth: '46%' },
   stackedChip: { maxWidth: '88%' },
-  stackedRow: { paddingBottom: spacing.sm },
+  stackedRow: { paddingBottom: spacing.xs },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
 });

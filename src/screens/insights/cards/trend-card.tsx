@@ -6,6 +6,7 @@ import { Text } from '../../../components/text';
 import type { PeriodDayCount, Trend, TrendMetric } from '../../../domain/insights/trends';
 import type { SessionType } from '../../../domain/sessions/session';
 import { formatCount } from '../../../domain/time/format-duration';
+import { preventLineBreaks } from '../../../domain/time/prevent-line-breaks';
 import { TrendLine } from '../charts/trend-line';
 import { describeChange, describeTrendLine } from '../findings';
 import { formatMetric, getMetricLabel } from '../format-metric';
@@ -33,7 +34,7 @@ export function TrendCard({ metric, trend, type, dayCount }: TrendCardProps): Re
       <PendingCard
         title={title}
         sessionCount={sessionCount}
-        requirement={`Track 3 ${type}s within ${dayCount} days.`}
+        requirement={`Track 3 ${type}s within ${preventLineBreaks(`${dayCount} days`)}.`}
         accent={type}
         style={style}
       />

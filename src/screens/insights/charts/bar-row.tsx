@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/text';
 import { type ColorName, COMPACT_FONT_SCALE, spacing } from '../../../theme';
-import { useHasLargeText } from './use-has-large-text';
+import { useIsNarrowerThan } from './use-is-narrower-than';
 
+const MIN_INLINE_WINDOW_WIDTH = 300;
 /** Half a label's width, which centers the outer labels on the ends of the bars. */
 const AXIS_LABEL_OVERHANG = 16;
 
@@ -40,7 +41,7 @@ export function BarRow({
   summary,
   children,
 }: BarRowProps): ReactElement {
-  const isStacked = useHasLargeText();
+  const isStacked = useIsNarrowerThan(MIN_INLINE_WINDOW_WIDTH);
   const { fontScale } = useWindowDimensions();
   const accessibilityProps =
     summary && ({ accessible: true, role: 'img', 'aria-label': summary } as const);
@@ -82,7 +83,7 @@ interface BarAxisProps {
 
 /** The axis below rows that have the same `columnWidths`. */
 export function BarAxis({ columnWidths, labels }: BarAxisProps): ReactElement {
-  const isStacked = useHasLargeText();
+  const isStacked = useIsNarrowerThan(MIN_INLINE_WINDOW_WIDTH);
   const { fontScale } = useWindowDimensions();
   const margins = {
     marginLeft: (columnWidths.label - AXIS_LABEL_OVERHANG) * fontScale + spacing.sm,
