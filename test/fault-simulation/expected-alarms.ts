@@ -71,7 +71,7 @@ export function expectEnabled(id: string, draft: AlarmDraft, now: Instant): Expe
 }
 
 export function expectSkipped(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm {
-  return { ...alarm, skippedDate: findNextDate(alarm, now) };
+  return { ...alarm, skippedDate: findNextDate(alarm, now), allowedAfter: now };
 }
 
 /** Whether `alarm` may ring at `now`. */

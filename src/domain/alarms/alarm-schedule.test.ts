@@ -1,6 +1,11 @@
 import { createAlarm, EVERY_DAY } from '../../../test/fixtures/alarms';
 import { parseInstant } from '../../../test/parse-instant';
-import { advanceAlarm, skipNextOccurrence, stopOccurrence } from './alarm-schedule';
+import {
+  advanceAlarm,
+  listOccurrences,
+  skipNextOccurrence,
+  stopOccurrence,
+} from './alarm-schedule';
 
 const CREATED_AT = parseInstant('2027-06-07T12:00+02:00');
 const createOneOff = () => createAlarm(CREATED_AT);
@@ -50,6 +55,15 @@ test('a skip survives a change of zone', () => {
   const alarm = skipNextOccurrence(createDaily());
   setTimeZone('America/New_York');
   expectNext(advanceAlarm(alarm, parseInstant('2027-06-07T20:00')), '2027-06-09T07:00');
+});
+
+test('a skipped date stays unscheduled when travel puts another occurrence before it', () => {
+  const alarm = skipNextOccurrence(createDaily());
+  setTimeZone('America/New_York');
+  expect(listOccurrences(advanceAlarm(alarm, parseInstant('2027-06-07T06:30')), 2)).toEqual([
+    parseInstant('2027-06-07T07:00'),
+    parseInstant('2027-06-09T07:00'),
+  ]);
 });
 
 test('after travel to the west, a one-off alarm waits for its local time although its instant has passed', () => {

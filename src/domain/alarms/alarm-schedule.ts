@@ -62,7 +62,7 @@ export function listOccurrences(alarm: Alarm, maxCount: number): Instant[] {
   let occurrenceAt = alarm.nextOccurrenceAt;
   while (occurrenceAt !== null && occurrences.length < maxCount) {
     occurrences.push(occurrenceAt);
-    occurrenceAt = isRepeating(alarm) ? getNextOccurrence(alarm, occurrenceAt) : null;
+    occurrenceAt = isRepeating(alarm) ? findUnskippedOccurrence(alarm, occurrenceAt) : null;
   }
   return occurrences;
 }
