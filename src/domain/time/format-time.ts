@@ -1,5 +1,6 @@
-import { getUtcOffsetMin, type TimeOfDay } from './local-time';
-import { DAY_MS, type Instant, MINUTE_MS } from './units';
+import type { TimeOfDay } from './local-time';
+import { convertToWallClock, getDayNumber } from './session-zone';
+import type { Instant } from './units';
 
 /** Index 0 is Sunday. */
 export const WEEKDAY_NAMES = [
@@ -49,7 +50,7 @@ export function formatDate(instant: Instant, now: Instant, utcOffsetMin?: number
 
 /** "Yesterday", "Today" or "Tomorrow", and otherwise the result of `formatDate`. */
 export function formatDay(instant: Instant, now: Instant, utcOffsetMin?: number): string {
-  const dayOffset = getDayIndex(instant, utcOffsetMin) - getDayIndex(now);
+  const dayOffset = getDayNumber(instant, utcOffsetMin ?? 'device') - getDayNumber(now, 'device');
   return RELATIVE_DAY_NAMES[dayOffset] ?? formatDate(instant, now, utcOffsetMin);
 }
 
@@ -57,11 +58,7 @@ export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function getDayIndex(instant: Instant, utcOffsetMin?: number): number {
-  return Math.floor(getWallClock(instant, utcOffsetMin).getTime() / DAY_MS);
-}
-
 /** A `Date` whose UTC fields are the wall-clock fields of `instant` at `utcOffsetMin`. */
-function getWallClock(instant: Instant, utcOffsetMin = getUtcOffsetMin(instant)): Date {
-  return new Date(instant + utcOffsetMin * MINUTE_MS);
+function getWallClock(instant: Instant, utcOffsetMin?: number): Date {
+  return new Date(convertToWallClock(instant, utcOffsetMin ?? 'device'));
 }

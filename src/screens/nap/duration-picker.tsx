@@ -93,7 +93,6 @@ function DurationChip({
           variant={isWide ? 'label' : 'heading'}
           color={isSelected ? 'onAccent' : unselectedColor}
           maxFontSizeMultiplier={PINNED_FONT_SCALE}
-          isTabular
         >
           {text}
         </Text>

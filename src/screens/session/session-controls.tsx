@@ -7,7 +7,7 @@ import { isMonitoring } from '../../domain/sessions/running-session';
 import { hasLongSleep } from '../../domain/sessions/session-phase';
 import { useRuntimeState } from '../../hooks/use-runtime-state';
 import { useServices } from '../../hooks/use-services';
-import { spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { LatestAlarmLine } from './latest-alarm-line';
 import { type SessionAction, SessionConfirmation } from './session-confirmation';
 import { SessionNotice } from './session-notice';
@@ -28,16 +28,17 @@ export function SessionControls(): ReactElement | null {
   return (
     <Screen
       header={
-        // During a snooze, "Cancel" would read as ending the snooze, yet discard the whole night.
-        session.state !== 'snoozed' && (
-          <Button
-            label="Cancel"
-            variant="text"
-            color="sessionSecondary"
-            onPress={() => setPendingAction('cancel')}
-            style={styles.cancel}
-          />
-        )
+        <View style={styles.header}>
+          {/* During a snooze, "Cancel" would read as ending the snooze, yet discard the night. */}
+          {session.state !== 'snoozed' && (
+            <Button
+              label="Cancel"
+              variant="text"
+              color="sessionSecondary"
+              onPress={() => setPendingAction('cancel')}
+            />
+          )}
+        </View>
       }
       footer={
         <>
@@ -76,7 +77,7 @@ export function SessionControls(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cancel: { alignSelf: 'flex-start', marginTop: -spacing.xs },
+  header: { alignItems: 'flex-start', minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.xs },
   actions: { flexDirection: 'row', gap: spacing.md },
   action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE },
   card: {
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.chip,
     backgroundColor: getTint('negative', 0.1),
   },
