@@ -39,7 +39,17 @@ export const scenes: Scene[] = [
   {
     name: 'right-to-left',
     path: '/insights',
-    seed: { sessions: [buildTrackedNight([['still', 450]], { tagNames: ['قهوة بعد الظهر'] })] },
+    seed: {
+      sessions: [
+        buildTrackedNight(
+          [
+            ['moving', 20],
+            ['still', 430],
+          ],
+          { tagNames: ['قهوة بعد الظهر'] },
+        ),
+      ],
+    },
     async run(app, capture) {
       await app.press('History', 'radio');
       await capture();

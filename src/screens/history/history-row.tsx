@@ -107,9 +107,11 @@ function Subtitle({ time, tags }: { time: string; tags: string }): ReactElement 
   } as const;
   return (
     <View style={!isStacked && styles.subtitle}>
-      <Text {...textProps}>{tags && !isStacked ? `${time} ·` : time}</Text>
+      <Text {...textProps} style={styles.time}>
+        {tags && !isStacked ? `${time} ·` : time}
+      </Text>
       {tags !== '' && (
-        <Text {...textProps} numberOfLines={1} style={styles.tags}>
+        <Text {...textProps} align="left" numberOfLines={1} style={styles.tags}>
           {tags}
         </Text>
       )}
@@ -136,6 +138,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   subtitle: { flexDirection: 'row', gap: 3 },
+  time: { flexShrink: 0 },
   tags: { flexShrink: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rateButton: { paddingLeft: spacing.md },

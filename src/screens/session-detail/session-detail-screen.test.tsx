@@ -72,7 +72,12 @@ describe('a night with unknown time', () => {
 });
 
 test('a night without awakenings says so', async () => {
-  await openDetail(buildTrackedNight([['still', 420]]));
+  await openDetail(
+    buildTrackedNight([
+      ['moving', 20],
+      ['still', 420],
+    ]),
+  );
   expect(screen.getByText('No awakenings of 3 min or more')).toBeOnTheScreen();
 });
 

@@ -159,7 +159,7 @@ const styles = StyleSheet.create({
   // Only the longer name shrinks, unless both are long.
   shorterChip: { maxWidth: '46%' },
   stackedChip: { maxWidth: '88%' },
-  stackedRow: { paddingBottom: spacing.xs },
+  stackedRow: { paddingBottom: spacing.sm },
   wrap: { flexWrap: 'wrap' },
   fill: { flex: 1 },
 });
