@@ -2,7 +2,7 @@ import type { Scene } from '../gallery/scene';
 import type { AppDriver } from '../support/app-driver';
 
 const EVENING = '2027-01-12T21:30';
-const LONG_LABEL = 'Pick up Amelia from her swimming lessons';
+const LONG_LABEL = 'Pick up the kids from the swimming class';
 
 const ALARMS = [
   { hour: 6, minute: 15, label: 'Early shift', repeatDays: [1, 3, 5] },

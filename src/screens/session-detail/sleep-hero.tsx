@@ -10,7 +10,7 @@ import { formatDuration } from '../../domain/time/format-duration';
 import { spacing } from '../../theme';
 
 const EXPLANATIONS = {
-  noSleepDetected: 'If you did sleep, edit the times below.',
+  noSleepDetected: 'The phone never felt five still minutes in a row.',
   notMeasured: 'The phone sensed less than half of it, too little for an estimate.',
 };
 
