@@ -10,7 +10,7 @@ import { formatDuration } from '../../domain/time/format-duration';
 import { spacing } from '../../theme';
 
 const EXPLANATIONS = {
-  noSleepDetected: 'The phone never felt five still minutes in a row.',
+  noSleepDetected: "The phone didn't feel you settle into sleep.",
   notMeasured: 'The phone sensed less than half of it, too little for an estimate.',
 };
 
