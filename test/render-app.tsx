@@ -73,7 +73,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestApp> {
     await settle();
   }
 
-  async function pick(text: string, pattern: string): Promise<void> {
+  async function pickValue(text: string, pattern: string): Promise<void> {
     const { value } = picker.getOptions();
     const pickedValue = parse(text, pattern, value);
     if (pattern === 'yyyy-MM-dd') pickedValue.setHours(value.getHours(), value.getMinutes());
@@ -96,8 +96,8 @@ export async function renderApp(options: RenderOptions = {}): Promise<TestApp> {
       fireEvent.changeText(screen.getByLabelText(label), text);
       await settle();
     },
-    pickTime: (time) => pick(time, 'HH:mm'),
-    pickDate: (date) => pick(date, 'yyyy-MM-dd'),
+    pickTime: (time) => pickValue(time, 'HH:mm'),
+    pickDate: (date) => pickValue(date, 'yyyy-MM-dd'),
     perform,
     async advance(durationMs) {
       for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= ADVANCE_STEP_MS) {

@@ -41,7 +41,7 @@ export function createFakeScheduler(clock: Clock, platform: AlarmPlatform): Fake
     return [...pending.values()].sort((first, second) => first.fireAt - second.fireAt);
   }
 
-  function deliver(notification: AlarmNotification): void {
+  function deliverNotification(notification: AlarmNotification): void {
     const { id, fireAt, trigger, timeoutMs } = notification;
     pending.delete(id);
     if (trigger === 'daily' || trigger === 'weekly') {
@@ -64,7 +64,7 @@ export function createFakeScheduler(clock: Clock, platform: AlarmPlatform): Fake
           earliest = notification;
       }
       if (!earliest) return;
-      deliver(earliest);
+      deliverNotification(earliest);
     }
   }
 

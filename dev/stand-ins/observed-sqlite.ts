@@ -8,15 +8,15 @@ export interface ObservedSqlite extends Sqlite {
 export function observeSqlite(sqlite: Sqlite): ObservedSqlite {
   let pendingCount = 0;
 
-  function track<Result>(operation: Promise<Result>): Promise<Result> {
+  function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
     pendingCount += 1;
     return operation.finally(() => (pendingCount -= 1));
   }
 
   return {
     async open() {
-      const connection = await track(sqlite.open());
-      return { execute: (sql, parameters) => track(connection.execute(sql, parameters)) };
+      const connection = await trackOperation(sqlite.open());
+      return { execute: (sql, parameters) => trackOperation(connection.execute(sql, parameters)) };
     },
     isBusy: () => pendingCount > 0,
   };

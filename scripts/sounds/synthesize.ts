@@ -32,7 +32,8 @@ export function synthesizeLoop({ instrument, steps }: Score): Float64Array {
     }
   }
   return limitPeaks(samples).map(
-    (sample, index) => sample * easeGain(toSeconds(samples.length - 1 - index) / END_FADE_SEC),
+    (sample, index) =>
+      sample * easeGain(convertToSeconds(samples.length - 1 - index) / END_FADE_SEC),
   );
 }
 
@@ -57,7 +58,7 @@ function addNote(samples: Float64Array, instrument: Instrument, frequencyHz: num
     ({ ratio }) => ratio * frequencyHz < MAX_OVERTONE_HZ,
   );
   samples.subarray(0, durationSec * SAMPLE_RATE_HZ).forEach((sample, index) => {
-    const timeSec = toSeconds(index);
+    const timeSec = convertToSeconds(index);
     const envelope = easeGain(timeSec / attackSec) * easeGain(3 * (1 - timeSec / durationSec));
     let noteSample = 0;
     for (const { ratio, amplitude, decaySec } of overtones) {
@@ -110,6 +111,6 @@ function easeGain(progress: number): number {
   return (1 - Math.cos(Math.PI * Math.min(progress, 1))) / 2;
 }
 
-function toSeconds(sampleCount: number): number {
+function convertToSeconds(sampleCount: number): number {
   return sampleCount / SAMPLE_RATE_HZ;
 }

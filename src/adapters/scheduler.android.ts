@@ -56,8 +56,8 @@ export function createAndroidScheduler(clock: Clock): AlarmScheduler {
 
   return {
     platform: 'android',
-    getPermission: async () => toPermission(await notifee.getNotificationSettings()),
-    requestPermission: async () => toPermission(await notifee.requestPermission()),
+    getPermission: async () => convertToPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () => convertToPermission(await notifee.requestPermission()),
     getRestrictions,
     openSettings,
     listPendingIds: () => notifee.getTriggerNotificationIds(),
@@ -81,7 +81,9 @@ async function createTrigger(
   });
 }
 
-function toPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
+function convertToPermission({
+  authorizationStatus,
+}: NotificationSettings): NotificationPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
   return authorizationStatus === AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
 }

@@ -54,21 +54,23 @@ export function createPlacementService({
       onProgress({ status: 'running', phase: turning });
     }
 
-    function complete(): void {
-      finish(evaluatePlacement(selectSamples(samples, still), selectSamples(samples, turning)));
+    function completeTest(): void {
+      reportResult(
+        evaluatePlacement(selectSamples(samples, still), selectSamples(samples, turning)),
+      );
       playCue();
     }
 
-    function finish(result: PlacementResult): void {
-      stop();
+    function reportResult(result: PlacementResult): void {
+      stopTest();
       onProgress({ status: 'finished', result });
     }
 
     function checkInterruption(): void {
-      if (isRinging() || !lifecycle.isInForeground()) finish({ outcome: 'interrupted' });
+      if (isRinging() || !lifecycle.isInForeground()) reportResult({ outcome: 'interrupted' });
     }
 
-    function stop(): void {
+    function stopTest(): void {
       for (const cleanUp of cleanUps.splice(0)) cleanUp();
     }
 
@@ -79,13 +81,13 @@ export function createPlacementService({
         still.startedAt - startedAt,
       ),
       clock.setTimer(beginTurning, turning.startedAt - startedAt),
-      clock.setTimer(complete, turning.endedAt - startedAt),
+      clock.setTimer(completeTest, turning.endedAt - startedAt),
       lifecycle.subscribe(checkInterruption),
       runtime.stateActor.subscribe(checkInterruption).unsubscribe,
       device.keepScreenAwake(),
     ];
     onProgress({ status: 'running', phase: preparing });
-    return stop;
+    return stopTest;
   }
 
   return { startTest };

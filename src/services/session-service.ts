@@ -87,15 +87,15 @@ export function createSessionService({
     }));
   }
 
-  function send(sessionEvent: SessionEvent): Promise<void> {
+  function sendEvent(sessionEvent: SessionEvent): Promise<void> {
     return runtime.update(() => ({ sessionEvent }));
   }
 
   return {
     start: (setup, options) => runtime.enqueueCommand(() => start(setup, options)),
-    restartDetection: () => send({ type: 'detection.restarted' }),
-    end: () => send({ type: 'session.ended' }),
-    cancel: () => send({ type: 'session.cancelled' }),
+    restartDetection: () => sendEvent({ type: 'detection.restarted' }),
+    end: () => sendEvent({ type: 'session.ended' }),
+    cancel: () => sendEvent({ type: 'session.cancelled' }),
     acknowledgeRatingOffer: () => runtime.update(() => ({ state: { unratedSessionId: null } })),
     subscribeToMovement: runtime.subscribeToMovement,
   };

@@ -94,24 +94,24 @@ export function expectStopped(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm
 }
 
 /** Call it just before the zone changes. */
-export function expectZoneUnseen(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm {
+export function expectZoneUndetected(alarm: ExpectedAlarm, now: Instant): ExpectedAlarm {
   const date = alarm.ringDate ?? alarm.skippedDate;
   const isAmbiguous = date !== null && getInstantOn(date, alarm.draft) <= now;
   return { ...alarm, isAmbiguous, requiredAfter: Infinity };
 }
 
 /** `listed` is the alarm as the app lists it, which settles only an ambiguous alarm or a late ring. */
-export function expectZoneSeen(
+export function expectZoneDetected(
   alarm: ExpectedAlarm,
   listed: Alarm | undefined,
   now: Instant,
 ): ExpectedAlarm {
   const listedAt = listed?.nextOccurrenceAt ?? Infinity;
   const lateRingAt = listedAt <= now ? listedAt : null;
-  const seenAlarm = { ...alarm, isAmbiguous: false, allowedAfter: now - RING_MS, lateRingAt };
+  const updatedAlarm = { ...alarm, isAmbiguous: false, allowedAfter: now - RING_MS, lateRingAt };
   if (alarm.isAmbiguous && listed)
-    Object.assign(seenAlarm, { isEnabled: listed.isEnabled, skippedDate: listed.skippedDate });
-  const isUndated = seenAlarm.isEnabled && alarm.ringDate !== null && alarm.draft.date === null;
-  if (!isUndated || getInstantOn(alarm.ringDate!, alarm.draft) <= now) return seenAlarm;
-  return { ...seenAlarm, ringDate: findNextDate({ ...seenAlarm, ringDate: null }, now) };
+    Object.assign(updatedAlarm, { isEnabled: listed.isEnabled, skippedDate: listed.skippedDate });
+  const isUndated = updatedAlarm.isEnabled && alarm.ringDate !== null && alarm.draft.date === null;
+  if (!isUndated || getInstantOn(alarm.ringDate!, alarm.draft) <= now) return updatedAlarm;
+  return { ...updatedAlarm, ringDate: findNextDate({ ...updatedAlarm, ringDate: null }, now) };
 }

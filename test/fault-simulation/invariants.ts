@@ -51,7 +51,8 @@ function checkDeliveryIsAllowed(simulation: Simulation, delivery: AlarmNotificat
     }
     const alarm = alarms.find(({ draft }) => draft.label === name);
     return (
-      alarm !== undefined && (simulation.isZoneUnseen ? alarm.isEnabled : isRinging(alarm, fireAt))
+      alarm !== undefined &&
+      (simulation.isZoneUndetected ? alarm.isEnabled : isRinging(alarm, fireAt))
     );
   }
   for (const name of listNames(delivery)) {
@@ -105,7 +106,7 @@ function checkSessionRang(
 ): void {
   const { session } = expected;
   if (!session?.hasAlarm || session.hasRung) return;
-  const requiredAt = session.shownAlarmAt ?? session.latestAt;
+  const requiredAt = session.displayedAlarmAt ?? session.latestAt;
   session.hasRung = deliveries.some(
     (delivery) => isForSession(delivery) && delivery.fireAt <= requiredAt,
   );
@@ -117,13 +118,13 @@ function checkSessionRang(
     scheduledAt <= requiredAt,
     `The session is not scheduled to ring by ${formatInstant(requiredAt)}.`,
   );
-  const shownSession = process.isAlive ? process.services.runtime.getState().session : null;
-  if (!shownSession) return;
+  const displayedSession = process.isAlive ? process.services.runtime.getState().session : null;
+  if (!displayedSession) return;
   assert(
-    scheduledAt === shownSession.alarmAt,
-    `The OS does not hold alarmAt ${formatInstant(shownSession.alarmAt)}.`,
+    scheduledAt === displayedSession.alarmAt,
+    `The OS does not hold alarmAt ${formatInstant(displayedSession.alarmAt)}.`,
   );
-  if (shownSession.state === 'asleep') session.shownAlarmAt = shownSession.alarmAt;
+  if (displayedSession.state === 'asleep') session.displayedAlarmAt = displayedSession.alarmAt;
 }
 
 /** Call it after the app has run to completion: it must neither cut a ring short nor leave one on. */

@@ -1,6 +1,6 @@
 import { MOVING, NO_SAMPLES, STILL } from '../../dev/fakes/motion-sources';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time/units';
-import { expectZoneUnseen } from './expected-alarms';
+import { expectZoneUndetected } from './expected-alarms';
 import { checkInvariants } from './invariants';
 import { injectKill, openApp, runLaunch } from './run-app';
 import type { Simulation } from './simulation';
@@ -113,8 +113,10 @@ export async function changeTimeZone(simulation: Simulation): Promise<void> {
   await leaveApp(simulation);
   const timeZone = random.drawItem(TIME_ZONES);
   simulation.trace.push(`  ${timeZone}`);
-  expected.alarms = expected.alarms.map((alarm) => expectZoneUnseen(alarm, phone.clock.getNow()));
-  simulation.isZoneUnseen = true;
+  expected.alarms = expected.alarms.map((alarm) =>
+    expectZoneUndetected(alarm, phone.clock.getNow()),
+  );
+  simulation.isZoneUndetected = true;
   phone.scheduler.followZoneChange(() => simulation.setTimeZone(timeZone));
   if (isExecuting(simulation)) await runBackgroundTask(simulation);
 }

@@ -2,7 +2,7 @@
 import assert from 'node:assert';
 
 import type { Services } from '../../src/services/create-services';
-import { expectZoneSeen } from './expected-alarms';
+import { expectZoneDetected } from './expected-alarms';
 import { checkDisplayed, checkInvariants } from './invariants';
 import { type Outcome, startSimulatedProcess } from './simulated-process';
 import type { Expectations, Simulation } from './simulation';
@@ -23,7 +23,7 @@ export async function injectKill<Result>(
   task: () => Promise<Result>,
 ): Promise<Result> {
   const { process, random } = simulation;
-  if (!simulation.isZoneUnseen && random.drawBoolean(KILL_PROBABILITY)) {
+  if (!simulation.isZoneUndetected && random.drawBoolean(KILL_PROBABILITY)) {
     process.killPlan = {
       counter: random.drawItem(['all', 'afterCommit', 'scheduler'] as const),
       remainingCallCount: Math.floor(random.drawFraction() * random.drawItem([2, 12, 100])),
@@ -41,8 +41,8 @@ export function completeRun(simulation: Simulation): void {
   const now = phone.clock.getNow();
   const state = simulation.process.services.runtime.getState();
   expected.alarms = expected.alarms.map((alarm) => ({
-    ...(simulation.isZoneUnseen
-      ? expectZoneSeen(
+    ...(simulation.isZoneUndetected
+      ? expectZoneDetected(
           alarm,
           state.alarms.find(({ id }) => id === alarm.id),
           now,
@@ -56,7 +56,7 @@ export function completeRun(simulation: Simulation): void {
     expected.session = null;
   }
   assert(state.session?.id === expected.session?.id, 'A session that had ended is running.');
-  Object.assign(simulation, { interrupted: [], isZoneUnseen: false });
+  Object.assign(simulation, { interrupted: [], isZoneUndetected: false });
   checkInvariants(simulation);
   // After a kill between a ring and its write, or during a Snooze, the session must ring again.
   if (expected.session && state.session?.state !== 'ringing') expected.session.hasRung = false;

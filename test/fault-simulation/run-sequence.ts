@@ -76,7 +76,7 @@ function createSimulation(seed: number, setTimeZone: (timeZone: string) => void)
       platform === 'android' && (startDate.includes('-03-') || random.drawBoolean(0.5)),
     expected: { alarms: [], session: null, savedSessionIds: [] },
     interrupted: [],
-    isZoneUnseen: false,
+    isZoneUndetected: false,
     backup: null,
     checkedAt: phone.clock.getNow(),
     checkedDeliveryCount: 0,

@@ -62,7 +62,7 @@ export async function startSession(simulation: Simulation): Promise<void> {
         id,
         hasAlarm,
         hasRung: false,
-        shownAlarmAt: null,
+        displayedAlarmAt: null,
         ...getRingWindow(setup, phone.clock.getNow()),
       };
       return { ...previous, session, savedSessionIds: [...previous.savedSessionIds, id] };
@@ -116,7 +116,7 @@ export function restartDetection(simulation: Simulation): Promise<void> {
   return pressSessionControl(
     simulation,
     ({ session }) => session.restartDetection(),
-    (previous) => ({ ...previous, session: { ...previous.session!, shownAlarmAt: null } }),
+    (previous) => ({ ...previous, session: { ...previous.session!, displayedAlarmAt: null } }),
   );
 }
 
@@ -124,7 +124,7 @@ export function restartDetection(simulation: Simulation): Promise<void> {
 export async function answerRing(simulation: Simulation): Promise<void> {
   const { phone, random } = simulation;
   const isSnooze = random.drawBoolean(0.4);
-  if (random.drawBoolean(0.5) || simulation.isZoneUnseen) await openApp(simulation);
+  if (random.drawBoolean(0.5) || simulation.isZoneUndetected) await openApp(simulation);
   if ((await phone.scheduler.listDisplayedIds()).length === 0) return;
   ensureProcess(simulation);
   simulation.trace.push(isSnooze ? '  Snooze' : '  Stop');
@@ -142,7 +142,7 @@ export async function answerRing(simulation: Simulation): Promise<void> {
       if (session?.state !== 'snoozed')
         return { ...previous, alarms, session: session && previous.session };
       const snoozeEndsAt = now + 5 * MINUTE_MS;
-      const window = { earliestAt: snoozeEndsAt, latestAt: snoozeEndsAt, shownAlarmAt: null };
+      const window = { earliestAt: snoozeEndsAt, latestAt: snoozeEndsAt, displayedAlarmAt: null };
       // A Snooze that was killed before its scheduling call leaves the notification ringing.
       return {
         ...previous,

@@ -11,7 +11,7 @@ export interface ExpectedSession {
   /** "Rings by": it must have rung by then. For a night without an alarm, its duration limit. */
   latestAt: Instant;
   /** The earlier time that the screen showed after onset, if any. */
-  shownAlarmAt: Instant | null;
+  displayedAlarmAt: Instant | null;
   hasAlarm: boolean;
   hasRung: boolean;
 }
@@ -40,7 +40,7 @@ export interface Simulation {
    * so until the app runs again, whatever either of them allows may ring.
    */
   interrupted: Expectations[];
-  isZoneUnseen: boolean;
+  isZoneUndetected: boolean;
   backup: { text: string; expected: Expectations } | null;
 
   checkedAt: Instant;

@@ -4,7 +4,7 @@ import { formatTime } from '../time/format-time';
 import { startSession } from './running-session';
 import { getLatestAlarmAt, updateSessionAlarm } from './session-alarm';
 
-function start(setup, now = parseInstant('13:02')) {
+function startSensorSession(setup, now = parseInstant('13:02')) {
   return startSession(setup, { now, sensitivity: 'normal', isSensorAvailable: true });
 }
 
@@ -17,14 +17,18 @@ function expectAlarm(session, time, alarmReason) {
 }
 
 test('a new nap falls back to 15 min plus the planned sleep', () => {
-  expectAlarm(start(createNapSetup()), '13:37', 'sensorTimeout');
+  expectAlarm(startSensorSession(createNapSetup()), '13:37', 'sensorTimeout');
 });
 
 test.each([
   ['13:06:30', '13:37'],
   ['13:07:00', '13:42'],
 ])('with samples until %s, the fallback is at %s', (observedUntil, expectedTime) => {
-  expectAlarm(updateAt(start(createNapSetup()), observedUntil), expectedTime, 'sensorTimeout');
+  expectAlarm(
+    updateAt(startSensorSession(createNapSetup()), observedUntil),
+    expectedTime,
+    'sensorTimeout',
+  );
 });
 
 test('the fallback stops at the safety cap', () => {
@@ -38,7 +42,7 @@ test('onset starts the countdown', () => {
 });
 
 test('the deadline wins a tie with the countdown', () => {
-  const session = start(createNapSetup({ deadlineAt: parseInstant('13:26') }));
+  const session = startSensorSession(createNapSetup({ deadlineAt: parseInstant('13:26') }));
   expectAlarm(
     updateAt({ ...session, onsetAt: parseInstant('13:06') }, '13:11'),
     '13:26',
@@ -55,28 +59,28 @@ test('a countdown that ended before onset was confirmed rings at once', () => {
 });
 
 test('an alarm time that has passed never moves', () => {
-  expectAlarm(updateAt(start(createNapSetup()), '13:37'), '13:37', 'sensorTimeout');
+  expectAlarm(updateAt(startSensorSession(createNapSetup()), '13:37'), '13:37', 'sensorTimeout');
 });
 
 test('a plain timer counts from the start', () => {
-  expectAlarm(start(createNapSetup({ isPlainTimer: true })), '13:22', 'duration');
+  expectAlarm(startSensorSession(createNapSetup({ isPlainTimer: true })), '13:22', 'duration');
 });
 
 test('a deadline replaces the safety cap, even when it is later', () => {
   const deadlineAt = parseInstant('18:00');
-  expect(getLatestAlarmAt(start(createNapSetup({ deadlineAt })))).toBe(deadlineAt);
+  expect(getLatestAlarmAt(startSensorSession(createNapSetup({ deadlineAt })))).toBe(deadlineAt);
 });
 
 test('a night rings at its wake time', () => {
   expectAlarm(
-    start(createNightSetup({ wakeTargetAt: parseInstant('21:00') })),
+    startSensorSession(createNightSetup({ wakeTargetAt: parseInstant('21:00') })),
     '21:00',
     'wakeTarget',
   );
 });
 
 test('a night without a wake time has no alarm', () => {
-  expect(start(createNightSetup()).alarmAt).toBeNull();
+  expect(startSensorSession(createNightSetup()).alarmAt).toBeNull();
 });
 
 test('a nap across the start of daylight saving lasts its planned time', () => {

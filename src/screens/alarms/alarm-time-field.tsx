@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/use-services';
 import { useTimeFormat } from '../../hooks/use-time-format';
 import { colors, radii, spacing } from '../../theme';
 import { useDateTimePicker } from '../shared/use-date-time-picker';
-import { createTimeRequest, toPickerDate } from './time-request';
+import { createTimeRequest, createPickerDate } from './time-request';
 
 interface AlarmTimeFieldProps {
   time: TimeOfDay;
@@ -25,7 +25,7 @@ export function AlarmTimeField({ time, onChange }: AlarmTimeFieldProps): ReactEl
     return (
       <dateTimePicker.View
         mode="time"
-        value={toPickerDate(time)}
+        value={createPickerDate(time)}
         uses24HourClock={uses24HourClock}
         onChange={(date) => onChange(getTimeOfDay(date.getTime()))}
       />

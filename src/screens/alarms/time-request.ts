@@ -2,7 +2,7 @@ import { getTimeOfDay, type TimeOfDay } from '../../domain/time/local-time';
 import type { PickerRequest } from '../shared/use-date-time-picker';
 
 /** `time` on a day with no daylight saving change, on which a picker can show every time. */
-export function toPickerDate({ hour, minute }: TimeOfDay): Date {
+export function createPickerDate({ hour, minute }: TimeOfDay): Date {
   return new Date(2025, 0, 15, hour, minute);
 }
 
@@ -13,7 +13,7 @@ export function createTimeRequest(
   return {
     title: 'Alarm time',
     mode: 'time',
-    initialAt: toPickerDate(initialTime).getTime(),
+    initialAt: createPickerDate(initialTime).getTime(),
     onPick: (pickedAt) => onPick(getTimeOfDay(pickedAt)),
   };
 }

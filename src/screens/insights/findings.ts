@@ -6,7 +6,7 @@ import {
   formatDifference,
   formatMagnitude,
   formatMetric,
-  getShownDifference,
+  getDisplayedDifference,
   roundMetric,
 } from './format-metric';
 
@@ -47,7 +47,7 @@ const BETTER_SIGNS: Record<TrendMetric, number | null> = {
 export function describeComparisons(comparisons: readonly MetricComparison[]): Finding {
   const [largest] = comparisons
     .map(({ metric, comparison }) => {
-      const difference = getShownDifference(metric, comparison) ?? 0;
+      const difference = getDisplayedDifference(metric, comparison) ?? 0;
       return { metric, difference, size: Math.abs(difference) / EQUIVALENT_DIFFERENCES[metric] };
     })
     .sort((first, second) => second.size - first.size);
@@ -71,7 +71,7 @@ export function describeChange(
   trend: Trend,
   dayCount: PeriodDayCount,
 ): { text: string; isImprovement: boolean } | null {
-  const difference = getShownDifference(metric, trend);
+  const difference = getDisplayedDifference(metric, trend);
   if (difference === null) return null;
   const change = difference === 0 ? 'Same as' : `${formatDifference(metric, difference)} vs`;
   return {

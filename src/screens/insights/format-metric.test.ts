@@ -1,4 +1,4 @@
-import { formatDifference, formatMetric, getShownDifference } from './format-metric';
+import { formatDifference, formatMetric, getDisplayedDifference } from './format-metric';
 
 test.each([
   ['latencyMin', 10.5, '11 min'],
@@ -22,5 +22,5 @@ test.each([
 test('a difference agrees with the two rounded means beside it', () => {
   const comparison = { subject: { mean: 20.6 }, baseline: { mean: 15.4 } };
 
-  expect(getShownDifference('latencyMin', comparison)).toBe(6);
+  expect(getDisplayedDifference('latencyMin', comparison)).toBe(6);
 });

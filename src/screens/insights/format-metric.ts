@@ -52,7 +52,7 @@ export function formatDifference(metric: Metric, difference: number): string {
 }
 
 /** The difference between the two means as they are shown, or null unless both exist. */
-export function getShownDifference(
+export function getDisplayedDifference(
   metric: Metric,
   { subject, baseline }: Comparison,
 ): number | null {

@@ -77,7 +77,7 @@ export function createAlarmReconciler(
     if (isPlanOutdated) return false;
     for (const id of listStaleIds()) {
       // A ring at the previous time is better than none when its replacement was refused.
-      if (isScheduled || !isFirstOfSeries(id)) await cancel(id);
+      if (isScheduled || !isFirstOfSeries(id)) await cancelNotification(id);
     }
     return isDisplayed && isScheduled;
   }
@@ -89,7 +89,7 @@ export function createAlarmReconciler(
       if (isPlanOutdated) return false;
       const { id } = notification;
       if (pendingIds.has(id) && requestsById.get(id) === serializeRequest(notification)) continue;
-      if (!(await schedule(notification))) isScheduled = false;
+      if (!(await scheduleNotification(notification))) isScheduled = false;
     }
     return isScheduled;
   }
@@ -110,23 +110,23 @@ export function createAlarmReconciler(
     if (!latestDue) return true;
     const request = requestsById.get(latestDue.id);
     const isPosted = request ? request === serializeRequest(latestDue) : displayedIds.length > 0;
-    return isPosted || schedule(latestDue);
+    return isPosted || scheduleNotification(latestDue);
   }
 
   /** Dismisses `displayedIds`, and cancels the follow-ups of every ring that was due by `now`. */
   async function endRings(displayedIds: string[], now: Instant): Promise<void> {
     for (const id of displayedIds) await scheduler.dismiss(id);
     for (const id of pendingIds) {
-      if ((parseSeriesId(id)?.dueAt ?? Infinity) <= now) await cancel(id);
+      if ((parseSeriesId(id)?.dueAt ?? Infinity) <= now) await cancelNotification(id);
     }
   }
 
   /** At the OS's limit, the least important stale notification is cancelled first. */
-  async function schedule(notification: AlarmNotification): Promise<boolean> {
+  async function scheduleNotification(notification: AlarmNotification): Promise<boolean> {
     requestsById.delete(notification.id);
     pendingIds.add(notification.id);
     const evictedId = pendingIds.size > maxPendingCount ? listStaleIds().at(-1) : undefined;
-    if (evictedId !== undefined) await cancel(evictedId);
+    if (evictedId !== undefined) await cancelNotification(evictedId);
     const overdueMs = Math.max(0, clock.getNow() - notification.fireAt);
     try {
       await scheduler.schedule({ ...notification, timeoutMs: notification.timeoutMs - overdueMs });
@@ -137,7 +137,7 @@ export function createAlarmReconciler(
     return true;
   }
 
-  async function cancel(id: string): Promise<void> {
+  async function cancelNotification(id: string): Promise<void> {
     await scheduler.cancel(id);
     pendingIds.delete(id);
     requestsById.delete(id);

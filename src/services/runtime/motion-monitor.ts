@@ -52,7 +52,7 @@ export function startMotionMonitor(
     if (closedEpochs.length > 0) onEpochClosed();
   }
 
-  function resubscribe(): void {
+  function resubscribeSensor(): void {
     hasReceivedSample = false;
     checkSamples();
   }
@@ -62,7 +62,7 @@ export function startMotionMonitor(
   const unsubscribeLifecycle = lifecycle.subscribe((isInForeground) => {
     if (isInForeground) return;
     cancelWatchdog();
-    cancelWatchdog = clock.setTimer(resubscribe, BACKGROUND_RESUBSCRIBE_DELAY_MS);
+    cancelWatchdog = clock.setTimer(resubscribeSensor, BACKGROUND_RESUBSCRIBE_DELAY_MS);
   });
 
   return {

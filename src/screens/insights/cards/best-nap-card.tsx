@@ -35,9 +35,9 @@ export function BestNapCard({ durations }: { durations: NapDurations }): ReactEl
   }
 
   const eligibleBuckets = buckets.filter(hasEnoughNaps);
-  const shownBuckets = buckets.length > MAX_BUCKET_COUNT ? eligibleBuckets : buckets;
-  const napCount = computeSum(shownBuckets.map((bucket) => bucket.napCount));
-  const thresholdNote = shownBuckets.every(hasEnoughNaps)
+  const visibleBuckets = buckets.length > MAX_BUCKET_COUNT ? eligibleBuckets : buckets;
+  const napCount = computeSum(visibleBuckets.map((bucket) => bucket.napCount));
+  const thresholdNote = visibleBuckets.every(hasEnoughNaps)
     ? ''
     : ' Faint bars need 3 naps to count.';
   const duration = `${bestBucket.plannedSleepMin} min`;
@@ -54,7 +54,7 @@ export function BestNapCard({ durations }: { durations: NapDurations }): ReactEl
       }
       footnote={`Mood out of 5, from ${formatCount(napCount, 'rated nap')}.${thresholdNote}${exclusionNote}`}
     >
-      <DurationChart buckets={shownBuckets} bestBucket={bestBucket} />
+      <DurationChart buckets={visibleBuckets} bestBucket={bestBucket} />
     </InsightCard>
   );
 }

@@ -49,7 +49,7 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
   const legend = metric === 'mood' ? 'Mood (bar) and efficiency' : 'Efficiency';
 
   function renderChart(tagCount: number): ReactElement {
-    const shownEffects = effects
+    const visibleEffects = effects
       .slice(0, tagCount)
       .sort((first, second) => getDifference(second) - getDifference(first));
     return (
@@ -57,7 +57,7 @@ export function TagImpactCard({ impact, type, tagNamesById }: TagImpactCardProps
         <Text variant="caption" color="secondary">
           {legend}, against {type}s without the tag
         </Text>
-        {shownEffects.map((effect) => (
+        {visibleEffects.map((effect) => (
           <TagEffectRow
             key={effect.tagId}
             name={tagNamesById[effect.tagId] ?? ''}
