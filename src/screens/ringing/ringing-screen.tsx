@@ -37,7 +37,7 @@ export function RingingScreen(): ReactElement | null {
   if (!ring || !description) return null;
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]} onMagicTap={ringing.stop}>
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View style={[styles.sky, { paddingTop: insets.top }]}>
         <DawnIllustration />
         <ScrollView
