@@ -32,12 +32,12 @@ test.each([
 });
 
 test('the fallback stops at the safety cap', () => {
-  const session = { ...start(createNapSetup()), alarmAt: parseInstant('14:47') };
+  const session = { ...startSensorSession(createNapSetup()), alarmAt: parseInstant('14:47') };
   expectAlarm(updateAt(session, '14:30'), '14:52', 'safetyCap');
 });
 
 test('onset starts the countdown', () => {
-  const session = { ...start(createNapSetup()), onsetAt: parseInstant('13:06') };
+  const session = { ...startSensorSession(createNapSetup()), onsetAt: parseInstant('13:06') };
   expectAlarm(updateAt(session, '13:11'), '13:26', 'duration');
 });
 
@@ -52,7 +52,7 @@ test('the deadline wins a tie with the countdown', () => {
 
 test('a countdown that ended before onset was confirmed rings at once', () => {
   const session = {
-    ...start(createNapSetup({ plannedSleepMin: 5 })),
+    ...startSensorSession(createNapSetup({ plannedSleepMin: 5 })),
     onsetAt: parseInstant('13:02'),
   };
   expectAlarm(updateAt(session, '13:07:30'), '13:07:30', 'duration');
@@ -87,7 +87,7 @@ test('a nap across the start of daylight saving lasts its planned time', () => {
   setTimeZone('America/New_York');
   const onsetAt = parseInstant('2027-03-14T01:50');
   const session = updateSessionAlarm(
-    { ...start(createNapSetup(), onsetAt), onsetAt },
+    { ...startSensorSession(createNapSetup(), onsetAt), onsetAt },
     onsetAt,
     onsetAt,
   );
