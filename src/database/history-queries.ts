@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { HistoryCursor, HistoryEntry, HistoryFilter } from '../domain/history/history';
 import type { SessionTimes } from '../domain/history/session-times';
 import type { CompletedSession, Session } from '../domain/sessions/session';
+import { selectCountedSessions } from './insight-queries';
 import type { Database } from './schema';
 import { convertRowToSession } from './session-repository';
 
@@ -50,13 +51,10 @@ export async function listPrecedingLatenciesMin(
   session: CompletedSession,
   limit: number,
 ): Promise<number[]> {
-  const rows = await database
-    .selectFrom('session')
+  const rows = await selectCountedSessions(database)
     .select('latencyMin')
-    .where('state', '=', 'completed')
     .where('endedAt', '<', session.endedAt)
     .where('type', '=', session.type)
-    .where('isEndUnconfirmed', '=', 0)
     .where('latencyMin', 'is not', null)
     .$narrowType<{ latencyMin: number }>()
     .orderBy('endedAt', 'desc')

@@ -69,7 +69,8 @@ export function listRecentWakeTimes(
     .execute();
 }
 
-function selectCountedSessions(database: Database): SessionQuery {
+/** The sessions that count toward statistics. */
+export function selectCountedSessions(database: Database): SessionQuery {
   return database
     .selectFrom('session')
     .where('state', '=', 'completed')
