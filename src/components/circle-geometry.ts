@@ -30,3 +30,20 @@ export function getArcPath(circle: CircleGeometry, startTurns: number, sweepTurn
   const largeArcFlag = sweepTurns > 0.5 ? 1 : 0;
   return `M${start.x} ${start.y}A${circle.radius} ${circle.radius} 0 ${largeArcFlag} 1 ${end.x} ${end.y}`;
 }
+
+/** A circle divided into `segmentCount` equal arcs, with `gapTurns` between them. */
+interface SegmentedCircle extends CircleGeometry {
+  segmentCount: number;
+  gapTurns: number;
+}
+
+/** The first `fraction` of segment `index`. */
+export function getSegmentPath(circle: SegmentedCircle, index: number, fraction = 1): string {
+  const { segmentCount, gapTurns } = circle;
+  const segmentTurns = 1 / segmentCount;
+  return getArcPath(
+    circle,
+    index * segmentTurns + gapTurns / 2,
+    (segmentTurns - gapTurns) * fraction,
+  );
+}

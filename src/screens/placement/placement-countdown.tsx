@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { getArcPath } from '../../components/circle-geometry';
+import { getSegmentPath } from '../../components/circle-geometry';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -16,10 +16,13 @@ import { useNow } from '../../hooks/use-now';
 import { colors, spacing } from '../../theme';
 
 const VIEW_BOX_SIZE = 260;
-const CIRCLE = { center: VIEW_BOX_SIZE / 2, radius: 126 };
+const CIRCLE = {
+  center: VIEW_BOX_SIZE / 2,
+  radius: 126,
+  segmentCount: PLACEMENT_PHASE_NAMES.length,
+  gapTurns: 0.02,
+};
 const RING_HEIGHT_RATIO = 0.32;
-const SEGMENT_TURNS = 1 / PLACEMENT_PHASE_NAMES.length;
-const SEGMENT_GAP_TURNS = 0.02;
 
 const PHASE_TEXTS: Record<PlacementPhaseName, { title: string; instruction: string }> = {
   preparing: { title: 'Get comfortable', instruction: 'Put the phone down, then lie still' },
@@ -78,16 +81,11 @@ export function PlacementCountdown({ phase }: { phase: PlacementPhase }): ReactE
 
 /** Empty at a `progress` of 0 or less, and full at 1 or more. */
 function Segment({ index, progress }: { index: number; progress: number }): ReactElement {
-  const startTurns = index * SEGMENT_TURNS + SEGMENT_GAP_TURNS / 2;
-  const sweepTurns = SEGMENT_TURNS - SEGMENT_GAP_TURNS;
   return (
     <G fill="none" strokeWidth={4} strokeLinecap="round">
-      <Path d={getArcPath(CIRCLE, startTurns, sweepTurns)} stroke={colors.divider} />
+      <Path d={getSegmentPath(CIRCLE, index)} stroke={colors.divider} />
       {progress > 0 && (
-        <Path
-          d={getArcPath(CIRCLE, startTurns, sweepTurns * Math.min(1, progress))}
-          stroke={colors.nap}
-        />
+        <Path d={getSegmentPath(CIRCLE, index, Math.min(1, progress))} stroke={colors.nap} />
       )}
     </G>
   );

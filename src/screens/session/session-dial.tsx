@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { getArcPath, getPointAt } from '../../components/circle-geometry';
+import { getArcPath, getPointAt, getSegmentPath } from '../../components/circle-geometry';
 import { Numeral } from '../../components/numeral';
 import { Text } from '../../components/text';
 import { ONSET_STILL_EPOCH_COUNT } from '../../domain/detection/detect-onset';
@@ -16,8 +16,8 @@ import { describeReadout, getRemainingFraction } from './describe-session';
 
 const VIEW_BOX_SIZE = 290;
 const CIRCLE = { center: VIEW_BOX_SIZE / 2, radius: 138 };
+const ONSET_CIRCLE = { ...CIRCLE, segmentCount: ONSET_STILL_EPOCH_COUNT, gapTurns: 0.016 };
 const COMPACT_SIZE = 240;
-const SEGMENT_GAP_TURNS = 0.016;
 /** The most characters that fit inside the ring at the full numeral size. */
 const SHORT_VALUE_LENGTH = 5;
 
@@ -77,15 +77,10 @@ export function SessionDial({ session, now, size }: SessionDialProps): ReactElem
 /** One segment for each still epoch that onset requires. */
 function OnsetSegments(): ReactElement[] {
   const stillEpochCount = useRuntimeState((state) => state.stillEpochCount);
-  const segmentTurns = 1 / ONSET_STILL_EPOCH_COUNT;
   return Array.from({ length: ONSET_STILL_EPOCH_COUNT }, (_, index) => (
     <Path
       key={index}
-      d={getArcPath(
-        CIRCLE,
-        index * segmentTurns + SEGMENT_GAP_TURNS / 2,
-        segmentTurns - SEGMENT_GAP_TURNS,
-      )}
+      d={getSegmentPath(ONSET_CIRCLE, index)}
       stroke={index < stillEpochCount ? colors.sessionPrimary : colors.sessionTrack}
     />
   ));
