@@ -26,6 +26,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With a cold cache, the routes are transformed inside the first screen test.
   testTimeout: 120_000,
+  // A worker with a larger heap takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'node',
